@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {
   AndroidConfig,
   CodeGenerator,
@@ -34,7 +33,7 @@ const withoutBackups: ConfigPlugin = (config) => {
     'android',
     async (mod) => {
       await XML.writeXMLAsync({
-        path: path.join(mod.modRequest.platformProjectRoot, `app/src/main/res/xml/${RULES}.xml`),
+        path: `${mod.modRequest.platformProjectRoot}/app/src/main/res/xml/${RULES}.xml`,
         xml: {
           'data-extraction-rules': { 'cloud-backup': EXCLUDE_ALL, 'device-transfer': EXCLUDE_ALL },
         },
