@@ -1,0 +1,33 @@
+import { Camera, Map as MapView } from '@maplibre/maplibre-react-native';
+import { useAssets } from 'expo-asset';
+
+import worldTiles from '@Assets/Map/world.pmtiles';
+import { useTheme } from '@Hooks/useTheme';
+
+import { MapFrame, type MapPreviewProps } from './MapFrame';
+import { mapStyle } from './mapStyle';
+import { MAP_ZOOM } from './projection';
+
+export default function MapPreview({ latitude, longitude, label }: MapPreviewProps) {
+  const { colors } = useTheme();
+  // MapLibre cannot read ranges from inside an Android package, so the tiles go to a file first.
+  const [assets] = useAssets(worldTiles);
+  const tilesUri = assets?.[0]?.localUri;
+
+  return (
+    <MapFrame latitude={latitude} longitude={longitude} label={label}>
+      {tilesUri && (
+        <MapView
+          mapStyle={mapStyle(tilesUri, colors)}
+          // Unlike the default surface, a texture is clipped by the parent's rounded corners.
+          androidView="texture"
+          attribution={false}
+          logo={false}
+          compass={false}
+        >
+          <Camera center={[longitude, latitude]} zoom={MAP_ZOOM} duration={0} />
+        </MapView>
+      )}
+    </MapFrame>
+  );
+}
