@@ -78,6 +78,8 @@ const config: ExpoConfig = {
     './plugins/withoutBackups.ts',
     './plugins/withoutReleaseCleartext.ts',
     '@maplibre/maplibre-react-native',
+    // The app is in English only, and a mirrored layout would misplace the towns on the map.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: `${IMAGES}/notification-icon.png`, color: INDIGO }],
     [
       'expo-calendar',
