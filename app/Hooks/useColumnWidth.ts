@@ -1,0 +1,7 @@
+import { useWindowDimensions } from 'react-native';
+
+import { GUTTER, MAX_COLUMN_WIDTH } from '@Constants/metrics';
+
+/** The width of a card, known before any layout. */
+export const useColumnWidth = () =>
+  Math.min(useWindowDimensions().width, MAX_COLUMN_WIDTH) - 2 * GUTTER;

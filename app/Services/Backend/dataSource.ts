@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+
+import { readEntry, writeEntry } from '@Services/Storage/disk';
+
+export type DataSource = 'live' | 'sample';
+
+/** Whether the backend runs on real providers or on the demo's. Each has caches of its own. */
+export const useDataSource = create<DataSource>(() =>
+  readEntry('dataSource') === 'sample' ? 'sample' : 'live',
+);
+
+export const getDataSource = useDataSource.getState;
+
+/** Called with each cache write, so that the next launch opens the same caches. */
+export const rememberDataSource = () => writeEntry('dataSource', getDataSource());

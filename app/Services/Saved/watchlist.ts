@@ -1,0 +1,28 @@
+import { type Asset, assetSchema, MAX_WATCHED_ASSETS } from '@morning-board/contract';
+import * as z from 'zod/mini';
+
+import { savedValue, storedPosition, validItems } from '@Services/Storage/savedValue';
+import { byPosition, uniqueBy, withPositions } from '@Utils/lists';
+
+const storedAssetSchema = z.extend(assetSchema, { position: storedPosition });
+
+export type WatchedAsset = Asset & { position: number };
+
+const tidy = (assets: Asset[]): WatchedAsset[] =>
+  withPositions(uniqueBy(assets, ({ symbol }) => symbol).slice(0, MAX_WATCHED_ASSETS));
+
+export const watchlist = savedValue('assets', (stored) =>
+  tidy(validItems(storedAssetSchema, stored).sort(byPosition)),
+);
+
+export const setWatchlist = (assets: Asset[]) => watchlist.set(tidy(assets));
+
+export function watchAsset(asset: Asset, position = MAX_WATCHED_ASSETS): 'added' | 'full' {
+  const others: Asset[] = watchlist.get().filter(({ symbol }) => symbol !== asset.symbol);
+  if (others.length >= MAX_WATCHED_ASSETS) return 'full';
+  setWatchlist([...others.slice(0, position), asset, ...others.slice(position)]);
+  return 'added';
+}
+
+export const unwatchAsset = (asset: Asset) =>
+  setWatchlist(watchlist.get().filter(({ symbol }) => symbol !== asset.symbol));

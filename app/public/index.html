@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Morning Board</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      #announcer {
+        position: fixed;
+        top: 0;
+        clip-path: inset(50%);
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #303334;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Morning Board needs JavaScript.</noscript>
+    <div id="root"></div>
+    <div id="announcer" aria-live="polite"></div>
+  </body>
+</html>
