@@ -1,0 +1,106 @@
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import { State } from 'react-native-gesture-handler';
+
+import { announce } from '@Services/Device/announce';
+import { thud, tick } from '@Services/Device/haptics';
+import { moveItem } from '@Utils/lists';
+
+import { useScrollPadding } from '../Screen';
+import { useBrowserDrag } from './browserDrag';
+import { ReorderRow } from './ReorderRow';
+import { type DragValues, useSlotUnderFinger } from './useSlotUnderFinger';
+
+/** Settles in about 200 ms. */
+const DROP_SPRING = { damping: 30, mass: 0.5, stiffness: 450, energyThreshold: 0.001 };
+
+interface ReorderListProps<Item> {
+  /** Prefixes the test ids of rows and handles. */
+  name: string;
+  items: Item[];
+  keyOf: (item: Item) => string;
+  titleOf: (item: Item) => string;
+  renderContent: (item: Item) => ReactNode;
+  /** Stands outside the part of the row that starts a drag. */
+  renderControl: (item: Item) => ReactNode;
+  onReorder: (items: Item[]) => void;
+  header: ReactElement;
+  footer: ReactElement;
+}
+
+/** A scrolling screen whose rows are ordered by drag, screen reader or keyboard. */
+export function ReorderList<Item>(props: ReorderListProps<Item>) {
+  const { name, items, keyOf, titleOf, renderContent, renderControl, onReorder } = props;
+  const [values, setValues] = useState<DragValues>();
+  const [dragging, setDragging] = useState(false);
+  const [cancellations, setCancellations] = useState(0);
+
+  // The list has no way to abandon a drag, so it starts afresh.
+  const cancel = useCallback(() => {
+    setDragging(false);
+    setCancellations((count) => count + 1);
+  }, []);
+  useBrowserDrag(values, cancel);
+  useSlotUnderFinger(values, items.length);
+
+  function move(from: number, to: number) {
+    const item = items[from];
+    if (item === undefined || from === to || to < 0) return;
+    onReorder(moveItem(items, from, to));
+    announce(`${titleOf(item)}, position ${to + 1} of ${items.length}`);
+  }
+
+  function drop({ from, to }: { from: number; to: number }) {
+    if (values?.panGestureState.get() === State.CANCELLED) return cancel();
+    setDragging(false);
+    // The list forgets its lifted row only when the order changes.
+    if (from === to) values?.activeIndexAnim.set(-1);
+    move(from, to);
+  }
+
+  const renderItem = ({ item, drag, isActive }: RenderItemParams<Item>) => (
+    <ReorderRow
+      rowId={`${name}-row-${keyOf(item)}`}
+      handleId={`${name}-handle-${keyOf(item)}`}
+      title={titleOf(item)}
+      index={items.indexOf(item)}
+      count={items.length}
+      lifted={isActive}
+      onLift={drag}
+      onMove={move}
+      control={renderControl(item)}
+    >
+      {renderContent(item)}
+    </ReorderRow>
+  );
+
+  return (
+    <DraggableFlatList
+      key={cancellations}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      ListHeaderComponent={props.header}
+      ListFooterComponent={props.footer}
+      // Until a row is lifted, the list's own scrolling must win the touch.
+      activationDistance={dragging ? 1 : 20}
+      animationConfig={DROP_SPRING}
+      onAnimValInit={setValues}
+      onDragBegin={() => {
+        setDragging(true);
+        thud();
+      }}
+      onPlaceholderIndexChange={tick}
+      onRelease={thud}
+      onDragEnd={drop}
+      keyboardShouldPersistTaps="handled"
+      showsVerticalScrollIndicator={false}
+      containerStyle={styles.fill}
+      style={styles.fill}
+      contentContainerStyle={useScrollPadding()}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

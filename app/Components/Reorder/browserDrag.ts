@@ -1,0 +1,9 @@
+import type { ViewStyle } from 'react-native';
+
+import type { DragValues } from './useSlotUnderFinger';
+
+export const HANDLE_STYLE: ViewStyle = {};
+
+/** On a phone the gesture system does all of this itself. */
+export const useBrowserDrag: (values: DragValues | undefined, cancel: () => void) => void = () =>
+  undefined;

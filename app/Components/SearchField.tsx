@@ -1,0 +1,58 @@
+import { TextInput } from 'react-native';
+
+import { CARD_PADDING, RADIUS } from '@Constants/metrics';
+import { TEXT_VARIANTS } from '@Constants/typography';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+
+import { IconButton } from './Buttons';
+import { Icon } from './Icon';
+import { Row } from './Row';
+
+const MAX_QUERY_LENGTH = 100;
+
+interface SearchFieldProps {
+  label: string;
+  text: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ label, text, onChange }: SearchFieldProps) {
+  const styles = useStyles();
+  return (
+    <Row style={styles.field}>
+      <Icon name="search" tone="muted" />
+      <TextInput
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={useTheme().colors.muted}
+        value={text}
+        onChangeText={onChange}
+        maxLength={MAX_QUERY_LENGTH}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {text !== '' && (
+        <IconButton
+          title="Clear search"
+          icon="close-circle"
+          tone="muted"
+          onPress={() => onChange('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  field: { paddingLeft: CARD_PADDING, borderRadius: RADIUS, backgroundColor: colors.card },
+  input: {
+    ...TEXT_VARIANTS.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 4,
+    color: colors.text,
+  },
+}));

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import type { Tone } from '@Constants/palette';
+import { useTheme } from '@Hooks/useTheme';
+
+import { Label } from './Label';
+
+export function Tag({ text, tone }: { text: string; tone: Tone }) {
+  const borderColor = useTheme().colors[tone];
+  return (
+    <Label variant="heading" tone={tone} style={[styles.tag, { borderColor }]}>
+      {text}
+    </Label>
+  );
+}
+
+const styles = StyleSheet.create({
+  tag: { borderWidth: 1, borderRadius: 20, paddingHorizontal: 9, paddingVertical: 2, fontSize: 13 },
+});

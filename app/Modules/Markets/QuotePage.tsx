@@ -1,0 +1,119 @@
+import type { Quote } from '@morning-board/contract';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Chart } from '@Components/Chart';
+import { Label } from '@Components/Label';
+import { Row } from '@Components/Row';
+import { StateView } from '@Components/StateView';
+import { Touchable } from '@Components/Touchable';
+import { CARD_PADDING } from '@Constants/metrics';
+import { useMomentText } from '@Hooks/useMomentText';
+import type { WatchedAsset } from '@Services/Saved/watchlist';
+import type { ModuleState } from '@Types/moduleState';
+import { actionProps } from '@Utils/actions';
+
+import { ChangeLine } from './ChangeLine';
+import { describeChange, priceText } from './figures';
+import { PriceLine } from './PriceLine';
+import { useQuotes } from './useQuotes';
+
+export const PAGE_HEIGHT = 84;
+
+const NOT_FOUND = 'Symbol unavailable';
+/** What the figures need at normal text size; the sparkline takes the rest. */
+const FIGURES_WIDTH = 200;
+const MIN_SPARK_WIDTH = 60;
+
+interface QuotePageProps {
+  asset: WatchedAsset;
+  width: number;
+  onOpen: () => void;
+  onTurn: (index: number) => void;
+  onHeight: (height: number) => void;
+}
+
+function spokenState(
+  state: ModuleState<Quote | null>,
+  { kind }: WatchedAsset,
+  timeOf: (quote: Quote) => string,
+) {
+  if (!('payload' in state)) return state.status === 'error' ? state.message : 'loading';
+  const quote = state.payload;
+  if (!quote) return NOT_FOUND;
+  const price = `${priceText(quote.price, kind)} ${quote.unit ?? ''}`.trim();
+  return [
+    price,
+    describeChange(quote, kind)?.spoken,
+    timeOf(quote),
+    state.status === 'stale' && 'stale',
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function QuotePage({ asset, width, onOpen, onTurn, onHeight }: QuotePageProps) {
+  const { assets, stateOf } = useQuotes();
+  const state = stateOf(asset.symbol);
+  const quote = 'payload' in state ? state.payload : null;
+  const momentText = useMomentText();
+  const timeOf = ({ quotedAt }: Quote) => `at ${momentText(quotedAt)}`;
+  const sparkWidth = width - 2 * CARD_PADDING - FIGURES_WIDTH * useWindowDimensions().fontScale;
+  const turn = (step: number) =>
+    assets[asset.position + step] && (() => onTurn(asset.position + step));
+
+  return (
+    <Touchable
+      testID={`markets-page-${asset.symbol}`}
+      aria-label={`${asset.displayName}, ${spokenState(state, asset, timeOf)}. ${asset.position + 1} of ${assets.length}.`}
+      tabIndex={-1}
+      onPress={onOpen}
+      {...actionProps([
+        { name: 'next', label: 'Next asset', run: turn(1) },
+        { name: 'previous', label: 'Previous asset', run: turn(-1) },
+      ])}
+    >
+      <Row
+        gap={4}
+        style={styles.page}
+        onLayout={({ nativeEvent }) => onHeight(Math.ceil(nativeEvent.layout.height))}
+      >
+        <View style={styles.figures}>
+          <Label variant="strong">
+            {asset.displayName}
+            {quote && (
+              <Label variant="caption" tone="muted">
+                {asset.kind === 'commodity' && ' futures'} {timeOf(quote)}
+              </Label>
+            )}
+          </Label>
+          <StateView state={state} height={56}>
+            {() =>
+              quote ? (
+                <>
+                  <PriceLine text={priceText(quote.price, asset.kind)} unit={quote.unit} />
+                  <ChangeLine change={quote} kind={asset.kind} />
+                </>
+              ) : (
+                <Label tone="muted">{NOT_FOUND}</Label>
+              )
+            }
+          </StateView>
+        </View>
+        {quote?.spark && sparkWidth >= MIN_SPARK_WIDTH && (
+          <Chart
+            values={quote.spark}
+            baseline={quote.previousClose}
+            tone={describeChange(quote, asset.kind)?.tone ?? 'muted'}
+            width={sparkWidth}
+            height={76}
+          />
+        )}
+      </Row>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { minHeight: PAGE_HEIGHT, paddingHorizontal: CARD_PADDING },
+  figures: { flex: 1, alignSelf: 'flex-start' },
+});

@@ -1,0 +1,41 @@
+import { type QuoteEntry, quotesSchema } from '@morning-board/contract';
+
+import { MINUTE } from '@Constants/durations';
+import { useModuleState } from '@Hooks/useModuleState';
+import { BackendError, getFromBackend } from '@Services/Backend/client';
+import { useOnline } from '@Services/Device/presence';
+import { watchlist } from '@Services/Saved/watchlist';
+
+import { isQuote, keepLastQuotes, stateOfSymbol } from './rules';
+
+function staleSince(entries: QuoteEntry[]) {
+  const quotes = entries.filter(isQuote);
+  return quotes.every(({ stale }) => stale) ? quotes[0]?.fetchedAt : undefined;
+}
+
+export function useQuotes() {
+  const assets = watchlist.use();
+  const online = useOnline();
+  // Sorted, so that a reorder is no reason to load.
+  const symbols = assets.map(({ symbol }) => symbol).sort();
+
+  const all = useModuleState<QuoteEntry[]>({
+    slot: 'markets',
+    inputs: symbols.join() || null,
+    async load(signal, previous) {
+      const params = { symbols: symbols.join() };
+      const entries = await getFromBackend('/quotes', quotesSchema, { params, signal });
+      if (entries.every((entry) => 'unavailable' in entry)) throw new BackendError('unreachable');
+      return keepLastQuotes(entries, previous);
+    },
+    remote: {
+      schema: quotesSchema,
+      minInterval: MINUTE,
+      polls: true,
+      standsIn: (saved) => saved.some(({ symbol }) => symbols.includes(symbol)),
+      staleSince,
+    },
+  });
+
+  return { assets, all, stateOf: (symbol: string) => stateOfSymbol(all, symbol, online) };
+}

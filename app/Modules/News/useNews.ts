@@ -1,0 +1,48 @@
+import { headlinesSchema, PARTIAL_HEADER } from '@morning-board/contract';
+import * as z from 'zod/mini';
+
+import { MINUTE, SECOND } from '@Constants/durations';
+import { useModuleState } from '@Hooks/useModuleState';
+import { callBackend, readReply } from '@Services/Backend/client';
+import { newsPreference } from '@Services/Saved/newsPreference';
+
+import { freshHeadlines } from './rules';
+
+const payloadSchema = z.object({
+  headlines: headlinesSchema,
+  /** A slow feed was left out, and has not been asked for again yet. */
+  awaitingRest: z.boolean(),
+  staleSince: z.optional(z.string()),
+});
+type News = z.infer<typeof payloadSchema>;
+
+export function useNews() {
+  const { categories, sourceIds } = newsPreference.use();
+  const params = {
+    categories: [...categories].sort().join(),
+    sources: [...sourceIds].sort().join() || undefined,
+  };
+
+  return useModuleState<News>({
+    slot: 'news',
+    inputs: JSON.stringify(params),
+    async load(signal, previous) {
+      const response = await callBackend({ url: '/news', params, signal });
+      const headlines = readReply(headlinesSchema, response);
+      const partial = response.headers[PARTIAL_HEADER] !== undefined;
+      // The slow feed's last headlines hold their places until it answers.
+      const kept = partial ? (previous?.payload.headlines ?? []) : [];
+      return {
+        headlines: freshHeadlines([...headlines, ...kept], Date.now()),
+        awaitingRest: partial && !previous?.payload.awaitingRest,
+        staleSince: headlines.every(({ stale }) => stale) ? headlines[0]?.fetchedAt : undefined,
+      };
+    },
+    remote: {
+      schema: payloadSchema,
+      minInterval: 15 * MINUTE,
+      staleSince: ({ staleSince }) => staleSince,
+      followUpIn: ({ awaitingRest }) => (awaitingRest ? 5 * SECOND : undefined),
+    },
+  });
+}

@@ -1,0 +1,93 @@
+import type { WeatherSnapshot } from '@morning-board/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PillButton } from '@Components/Buttons';
+import { CardFrame } from '@Components/CardFrame';
+import { CreditLink } from '@Components/CreditLink';
+import { Icon } from '@Components/Icon';
+import { Label } from '@Components/Label';
+import { Prompt } from '@Components/Prompt';
+import { Row } from '@Components/Row';
+import { Touchable } from '@Components/Touchable';
+import { useNow } from '@Hooks/useNow';
+import { locationPermission } from '@Services/Device/location';
+import { obtain } from '@Services/Device/permissions';
+import { rereadDevice } from '@Services/Engine/refresh';
+import { goTo } from '@Services/navigator';
+import { preferences } from '@Services/Saved/preferences';
+
+import { HourStrip } from './HourStrip';
+import { adviceFor, nextTwelveHours, skyIcon, temperatureText } from './rules';
+import { useWeather } from './useWeather';
+
+export function WeatherCard() {
+  const state = useWeather();
+  const now = useNow();
+  const shown = 'payload' in state ? state.payload : null;
+  return (
+    <CardFrame
+      state={state}
+      height={72}
+      icon={shown ? skyIcon(shown, now) : undefined}
+      accessory={<CreditLink credit={shown?.credit} />}
+      setup={
+        <Prompt message="Allow location or set Home to see the weather">
+          <PillButton
+            title="Use my location"
+            onPress={() => obtain(locationPermission).then(rereadDevice)}
+          />
+          <PillButton title="Set Home" kind="quiet" onPress={() => goTo('Places')} />
+        </Prompt>
+      }
+    >
+      {(weather) =>
+        weather ? (
+          <Forecast weather={weather} now={now} />
+        ) : (
+          <Prompt message="Weather not available for this area" />
+        )
+      }
+    </CardFrame>
+  );
+}
+
+function Forecast({ weather, now }: { weather: WeatherSnapshot; now: number }) {
+  const [stripOpen, setStripOpen] = useState(false);
+  const { tempUnit, clock } = preferences.use();
+  const [current, high, low] = [weather.currentTemp, weather.high, weather.low].map((celsius) =>
+    temperatureText(celsius, tempUnit),
+  );
+  const advice = adviceFor(weather, now, clock).line;
+
+  return (
+    <>
+      <Touchable
+        aria-label={`${current}, ${weather.shortForecast}. High ${high}, low ${low}. ${advice}`}
+        aria-expanded={stripOpen}
+        accessibilityHint="Shows the next 12 hours"
+        onPress={() => setStripOpen(!stripOpen)}
+        style={styles.summary}
+      >
+        <Row>
+          <Row wrap gap={14} style={styles.now}>
+            <Label variant="hero">{current}</Label>
+            <View style={styles.day}>
+              <Label>{weather.shortForecast}</Label>
+              <Label variant="note" tone="muted">{`H ${high}  L ${low}`}</Label>
+            </View>
+          </Row>
+          <Icon name={stripOpen ? 'chevron-up' : 'chevron-down'} tone="muted" />
+        </Row>
+        <Label variant="strong">{advice}</Label>
+      </Touchable>
+      {stripOpen && <HourStrip hours={nextTwelveHours(weather, now)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 2 },
+  now: { flexGrow: 1 },
+  day: { maxWidth: '100%' },
+});

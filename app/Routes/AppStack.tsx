@@ -1,0 +1,51 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { memo } from 'react';
+
+import { useTheme } from '@Hooks/useTheme';
+import { BoardScreen } from '@Screens/Board/BoardScreen';
+import { navigatorRef } from '@Services/navigator';
+import { usePreference } from '@Services/Saved/preferences';
+import type { StackRoutes } from '@Types/navigation';
+
+import { later } from './later';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const Onboarding = later('OnboardingScreen');
+const Settings = later('SettingsScreen');
+const Places = later('PlacesScreen');
+const NewsSources = later('NewsSourcesScreen');
+const Assets = later('AssetsScreen');
+const Units = later('UnitsScreen');
+const Reminder = later('ReminderScreen');
+
+export const AppStack = memo(function AppStack() {
+  const { scheme, colors } = useTheme();
+  const onboarded = usePreference('onboardingDone');
+  const theme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer ref={navigatorRef} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboarded ? (
+          <>
+            <Stack.Screen name="Board" component={BoardScreen} />
+            <Stack.Screen name="Settings" component={Settings} />
+            <Stack.Screen name="Places" component={Places} />
+            <Stack.Screen name="NewsSources" component={NewsSources} />
+            <Stack.Screen name="Assets" component={Assets} />
+            <Stack.Screen name="Units" component={Units} />
+            <Stack.Screen name="Reminder" component={Reminder} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={Onboarding} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+});

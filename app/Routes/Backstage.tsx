@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+
+import { fetchDeferredParts } from '@Components/deferred';
+import { useAfterFirstPaint } from '@Hooks/useAfterFirstPaint';
+import { useHealth } from '@Hooks/useHealth';
+import { tendReminder } from '@Services/Push/reminder';
+
+import { later } from './later';
+
+const SheetHost = later('SheetHost', { silent: true });
+const NoticeHost = later('NoticeHost', { silent: true });
+
+/** The overlays and chores that wait until the first screen has been painted. */
+export const Backstage = () => useAfterFirstPaint() && <Chores />;
+
+function Chores() {
+  // Its reply tells a demo from a live backend, even when every card is fresh.
+  useHealth();
+  useEffect(tendReminder, []);
+  useEffect(() => void fetchDeferredParts(), []);
+  return (
+    <>
+      <SheetHost />
+      <NoticeHost />
+    </>
+  );
+}

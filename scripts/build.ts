@@ -1,0 +1,63 @@
+// Builds the web app into dist/web and the server into dist/morning-board.js.
+// With --if-needed it does nothing while the sources are unchanged.
+import { execSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { readFile, writeFile } from 'node:fs/promises';
+import { join, relative } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+
+const ROOT = join(import.meta.dirname, '..');
+const WEB = join(ROOT, 'dist/web');
+const STAMP = join(ROOT, 'dist/.sources');
+const GENERATED = /^(node_modules|\.expo|ios|android|dist)$/;
+
+const filesUnder = (folder: string): string[] =>
+  readdirSync(folder, { withFileTypes: true }).flatMap((entry) => {
+    const path = join(folder, entry.name);
+    if (!entry.isDirectory()) return path;
+    return GENERATED.test(entry.name) ? [] : filesUnder(path);
+  });
+
+function hashSources() {
+  const hash = createHash('sha256');
+  const sources = ['app', 'contract', 'server', 'scripts'].flatMap((name) =>
+    filesUnder(join(ROOT, name)),
+  );
+  for (const path of [...sources, join(ROOT, 'package-lock.json'), join(ROOT, '.env.example')]) {
+    if (existsSync(path)) hash.update(relative(ROOT, path)).update(readFileSync(path));
+  }
+  return hash.digest('hex');
+}
+
+const run = (command: string, folder: string) =>
+  execSync(command, {
+    cwd: join(ROOT, folder),
+    // Standard output belongs to `npm pack`, which prints the archive's name there.
+    stdio: ['ignore', process.stderr, process.stderr],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+
+async function precompress(path: string) {
+  const content = await readFile(path);
+  await Promise.all([
+    promisify(brotliCompress)(content).then((packed) => writeFile(`${path}.br`, packed)),
+    promisify(gzip)(content, { level: 9 }).then((packed) => writeFile(`${path}.gz`, packed)),
+  ]);
+}
+
+const sources = hashSources();
+const upToDate = existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
+
+if (!upToDate || !process.argv.includes('--if-needed')) {
+  rmSync(STAMP, { force: true });
+  run('npx expo export --platform web --output-dir ../dist/web', 'app');
+  await Promise.all(
+    filesUnder(WEB)
+      .filter((path) => /\.(m?js|css|html|ttf)$/.test(path))
+      .map(precompress),
+  );
+  run('npm run build', 'server');
+  writeFileSync(STAMP, sources);
+}
