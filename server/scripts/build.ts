@@ -1,0 +1,25 @@
+import { build } from 'esbuild';
+import { copyFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+await build({
+  entryPoints: [fromRoot('server/src/cli.ts')],
+  outfile: fromRoot('dist/morning-board.js'),
+  bundle: true,
+  platform: 'node',
+  target: 'node20',
+  format: 'esm',
+  // Names stay, so that a logged stack can be read.
+  minifyWhitespace: true,
+  minifySyntax: true,
+  lineLimit: 200,
+  banner: {
+    // The CommonJS dependencies require Node's own modules.
+    js: `#!/usr/bin/env node
+import { createRequire as createBundleRequire } from 'node:module';
+const require = createBundleRequire(import.meta.url);`,
+  },
+});
+copyFileSync(fromRoot('.env.example'), fromRoot('dist/env.example'));

@@ -1,0 +1,106 @@
+import { LRUCache } from 'lru-cache';
+
+import { warnOfBug } from '../util/log';
+import { Problem } from '../util/problem';
+import { MINUTE, SECOND } from '../util/time';
+import { isCurrent, type Reading } from './reading';
+import type { SharedReadings } from './sharedReadings';
+
+const MAX_ENTRIES = 10_000;
+const MAX_JSON_CHARACTERS = 12_000_000;
+const FIRST_RETRY_MS = SECOND;
+const MAX_RETRY_MS = 30 * SECOND;
+
+/** Something that is the same for every user, and how to get it. */
+export interface Resource<Value> {
+  key: string;
+  /** How long the last good value may stand in for a provider that fails. */
+  keepMs: number;
+  load(lastGood: Value | undefined): Promise<{ value: Value; freshMs: number }>;
+}
+
+export class Cache {
+  readonly #readings = new LRUCache<string, Reading<unknown>>({
+    max: MAX_ENTRIES,
+    maxSize: MAX_JSON_CHARACTERS,
+    ttl: MINUTE,
+    ttlAutopurge: true,
+  });
+  readonly #refreshes = new Map<string, Promise<Reading<unknown>>>();
+
+  constructor(private readonly shared?: SharedReadings) {}
+
+  /** Never rejects, and gives the same object for as long as the reading is current. */
+  read<Value>(resource: Resource<Value>): Reading<Value> | Promise<Reading<Value>> {
+    const known = this.#known(resource);
+    if (known && isCurrent(known)) return known;
+
+    const refresh =
+      this.#refreshes.get(resource.key) ??
+      this.#refresh(resource, known).finally(() => this.#refreshes.delete(resource.key));
+    this.#refreshes.set(resource.key, refresh);
+    return refresh as Promise<Reading<Value>>;
+  }
+
+  /**
+   * Reads side by side. Once one has a fresh value the others get `graceMs` more, so a straggler
+   * holds nobody up, while a provider that is slow for all of them is still waited for.
+   */
+  async readAll<Value>(resources: Resource<Value>[], graceMs: number): Promise<Reading<Value>[]> {
+    const reads = resources.map((resource) => this.read(resource));
+    if (reads.every((read): read is Reading<Value> => !(read instanceof Promise))) return reads;
+
+    const arrived: Reading<Value>[] = [];
+    let grace: NodeJS.Timeout | undefined;
+    await new Promise((resolve) => {
+      const arrivals = reads.map(async (read, index) => {
+        const reading = (arrived[index] = await read);
+        if (!reading.failure) grace ??= setTimeout(resolve, graceMs);
+      });
+      void Promise.all(arrivals).then(resolve);
+    });
+    clearTimeout(grace);
+    return resources.map(
+      (resource, index) =>
+        arrived[index] ?? { checkedAt: 0, dueAt: 0, ...this.#known(resource), late: true },
+    );
+  }
+
+  #known<Value>({ key }: Resource<Value>) {
+    return this.#readings.get(key) as Reading<Value> | undefined;
+  }
+
+  async #refresh<Value>(resource: Resource<Value>, known: Reading<Value> | undefined) {
+    const reading = await (this.shared?.read(resource, known, ask) ?? ask(resource, known));
+    const json = JSON.stringify(reading);
+    // The copy frees its strings from the provider's whole reply, which V8 would otherwise keep.
+    const copy = JSON.parse(json) as Reading<Value>;
+    this.#readings.set(resource.key, copy, { size: json.length, ttl: resource.keepMs });
+    return copy;
+  }
+}
+
+async function ask<Value>(
+  resource: Resource<Value>,
+  previous: Reading<Value> | undefined,
+): Promise<Reading<Value>> {
+  const isKept = previous?.good && Date.now() - previous.good.fetchedAt < resource.keepMs;
+  const lastGood = isKept ? previous.good : undefined;
+  try {
+    const { value, freshMs } = await resource.load(lastGood?.value);
+    const now = Date.now();
+    return { good: { value, fetchedAt: now }, checkedAt: now, dueAt: now + freshMs };
+  } catch (error) {
+    if (!(error instanceof Problem)) warnOfBug('Reading a provider', error);
+    const { status, message } =
+      error instanceof Problem ? error : { status: 502, message: 'The reply was unreadable.' };
+    const earlier = previous?.failure?.inARow ?? 0;
+    const now = Date.now();
+    return {
+      good: lastGood,
+      failure: { status, message, inARow: earlier + 1 },
+      checkedAt: now,
+      dueAt: now + Math.min(FIRST_RETRY_MS * 2 ** earlier, MAX_RETRY_MS),
+    };
+  }
+}

@@ -1,0 +1,49 @@
+import type { AssetKind, Quote } from '@morning-board/contract';
+
+import { DAY, dayIn, HOUR, isWeekday, MINUTE, SECOND, toIso } from '../util/time';
+import type { Chart } from './provider';
+
+const OPEN_FRESH_MS = 45 * SECOND;
+const CLOSED_FRESH_MS = 5 * MINUTE;
+/** On top of the feed's delay: the time for a first or a final price to come through. */
+const SETTLING_MS = 10 * MINUTE;
+/** Currency and futures sessions are given as whole days, so only silence shows their breaks. */
+const BREAK_MS = HOUR;
+
+type Hours = Pick<Quote, 'marketState' | 'opensAt' | 'closesAt' | 'noSessionOn'>;
+
+export function marketHours(chart: Chart, kind: AssetKind, now: number): Hours {
+  const { session, last, delayMs, zone } = chart;
+  if (!session) return {};
+  const { start, end } = session;
+  const hasBell = kind === 'index';
+
+  const isTrading = hasBell
+    ? last.time >= start || now < start + delayMs + SETTLING_MS
+    : now - last.time < delayMs + BREAK_MS;
+  if (start <= now && now < end && isTrading) {
+    return { marketState: 'open', closesAt: hasBell ? toIso(end) : undefined };
+  }
+
+  // No session today: nothing has traded, and the next one is later or today's bell is past.
+  const today = dayIn(zone, now);
+  const daysToSession = dayIn(zone, start) - today;
+  const bellIsPast = now > start - daysToSession * DAY + delayMs + SETTLING_MS;
+  const isHoliday =
+    isWeekday(today) && dayIn(zone, last.time) < today && (daysToSession > 0 || bellIsPast);
+  return {
+    marketState: 'closed',
+    opensAt: hasBell && start > now ? toIso(start) : undefined,
+    noSessionOn: isHoliday ? toIso(today * DAY).slice(0, 10) : undefined,
+  };
+}
+
+/** How long a quote holds: a closed market's for longer, but never past the next bell. */
+export function quoteFreshMs(chart: Chart, kind: AssetKind, now: number) {
+  const { session, delayMs } = chart;
+  if (!session) return OPEN_FRESH_MS;
+  const isSettling = now >= session.end && now < session.end + delayMs + SETTLING_MS;
+  const isMoving = isSettling || marketHours(chart, kind, now).marketState === 'open';
+  const nextBell = [session.start, session.end].find((bell) => bell > now) ?? Infinity;
+  return Math.min(isMoving ? OPEN_FRESH_MS : CLOSED_FRESH_MS, nextBell - now);
+}
