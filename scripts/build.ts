@@ -2,7 +2,14 @@
 // With --if-needed it does nothing while the sources are unchanged.
 import { execSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  copyFileSync,
+  existsSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
@@ -11,6 +18,7 @@ import { brotliCompress, gzip } from 'node:zlib';
 const ROOT = join(import.meta.dirname, '..');
 const WEB = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/.sources');
+const MAP_WORKER = 'maplibre-gl-worker.mjs';
 const GENERATED = /^(node_modules|\.expo|ios|android|dist)$/;
 
 const filesUnder = (folder: string): string[] =>
@@ -53,6 +61,8 @@ const upToDate = existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
 if (!upToDate || !process.argv.includes('--if-needed')) {
   rmSync(STAMP, { force: true });
   run('npx expo export --platform web --output-dir ../dist/web', 'app');
+  // Metro cannot bundle a worker.
+  copyFileSync(join(ROOT, 'node_modules/maplibre-gl/dist', MAP_WORKER), join(WEB, MAP_WORKER));
   await Promise.all(
     filesUnder(WEB)
       .filter((path) => /\.(m?js|css|html|ttf)$/.test(path))
