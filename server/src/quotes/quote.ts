@@ -18,10 +18,9 @@ const MINOR_UNITS = new Map([
 ]);
 
 function isPlausible(base: number, price: number, { kind }: Listing) {
-  const ratio = price / base;
-  // Oil has crossed zero, so a future may fall any distance.
-  const lowest = kind === 'commodity' ? -MAX_PLAUSIBLE_RATIO : 1 / MAX_PLAUSIBLE_RATIO;
-  return ratio >= lowest && ratio <= MAX_PLAUSIBLE_RATIO;
+  // Oil has crossed zero, so a future's base may have the other sign.
+  const ratio = kind === 'commodity' ? Math.abs(price / base) : price / base;
+  return ratio >= 1 / MAX_PLAUSIBLE_RATIO && ratio <= MAX_PLAUSIBLE_RATIO;
 }
 
 export const baselineOf = ({ baselines, last }: Chart, asset: Listing) =>

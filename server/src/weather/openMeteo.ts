@@ -36,7 +36,13 @@ const forecastSchema = z.object({
 });
 type Forecast = z.output<typeof forecastSchema>;
 
-const noDataSchema = z.object({ reason: z.string().regex(/no data/i) });
+/** The service says that it has nothing for a place with an error, or with rows of nulls. */
+const noDataSchema = z
+  .union([
+    z.object({ reason: z.string().regex(/no data/i) }),
+    z.object({ daily: z.object({ temperature_2m_max: z.array(z.null()).min(1) }) }),
+  ])
+  .transform(() => null);
 const replySchema = z.union([forecastSchema, noDataSchema]);
 
 /** Resolves with null outside coverage. */
@@ -57,7 +63,7 @@ export function openMeteo(upstream: Upstream, origin: string, apikey?: string): 
       apikey,
     });
     const forecast = await upstream.json(url, replySchema);
-    if ('reason' in forecast) return null;
+    if (!forecast) return null;
 
     const now = Date.now();
     const thisHour = forecast.hourly.time.findIndex((time) => time <= now && now < time + HOUR);
