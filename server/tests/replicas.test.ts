@@ -1,0 +1,109 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { startProviders } from '../support/providers';
+import { folderWith, startProcess } from './harness';
+
+const SYMBOLS = 'SPX,DAX,FTSE100,EURUSD,USDJPY,GOLD,WTI,WHEAT,DOW,SILVER';
+const SEVEN = { time: '07:00', timeZone: 'Europe/London' };
+
+async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+async function startRedis(t, port) {
+  const options = ['--bind', '127.0.0.1', '--port', port, '--save', '', '--dir', folderWith(t)];
+  const redis = spawn('redis-server', options);
+  t.after(() => redis.kill('SIGKILL'));
+  await new Promise((resolve, reject) => {
+    redis.once('error', reject).once('exit', () => reject(new Error('redis-server stopped')));
+    redis.stdout.on('data', (line) => /Ready to accept/.test(line) && resolve());
+  });
+  return redis;
+}
+
+async function startReplicas(t, more = {}) {
+  const port = await freePort();
+  const redis = await startRedis(t, port);
+  const providers = await startProviders({ latencyMs: 100 });
+  t.after(providers.close);
+  const environment = { ...providers.environment, REDIS_URL: `redis://127.0.0.1:${port}`, ...more };
+  const replicas = await Promise.all([0, 1].map(() => startProcess(t, { environment })));
+  return { port, redis, providers, replicas };
+}
+
+test('two replicas', async (t) => {
+  const { port, redis, providers, replicas } = await startReplicas(t);
+  const [a, b] = replicas;
+  const bothServe = async (symbol) => {
+    for (const { get } of replicas)
+      assert.ok((await get(`/quotes?symbols=${symbol}`)).body[0].price);
+  };
+
+  await t.test('make one call for each symbol for 100 cold clients', async () => {
+    const replies = await Promise.all(
+      Array.from({ length: 100 }, (_, client) =>
+        replicas[client % 2].get(`/quotes?symbols=${SYMBOLS}`),
+      ),
+    );
+    for (const { body } of replies) assert.deepEqual(body, replies[0].body);
+    assert.ok(replies[0].body.every(({ price }) => price > 0));
+    assert.equal(providers.calls(), 10);
+  });
+
+  await t.test('share reminder records', async () => {
+    const device = `/push/devices/${(await a.send('POST', '/push/devices')).body.id}`;
+    assert.equal((await b.send('PUT', `${device}/schedule`, SEVEN)).status, 204);
+    assert.equal((await b.send('DELETE', device)).status, 204);
+    assert.equal((await a.send('DELETE', `${device}/schedule`)).status, 204);
+    assert.equal((await a.send('PUT', `${device}/schedule`, SEVEN)).status, 404);
+  });
+
+  await t.test("serve each other's last good value in an outage", async () => {
+    const [good] = (await a.get('/quotes?symbols=CORN')).body;
+    providers.set('quotes', 500);
+    await Promise.all(replicas.map(({ advanceClock }) => advanceClock(600_000)));
+    assert.deepEqual((await b.get('/quotes?symbols=CORN')).body, [{ ...good, stale: true }]);
+    providers.restore();
+  });
+
+  await t.test('keep serving while Redis is frozen', async () => {
+    redis.kill('SIGSTOP');
+    await bothServe('COCOA');
+  });
+
+  await t.test('keep serving with Redis stopped, but claim no deletion', async () => {
+    redis.kill('SIGKILL');
+    await once(redis, 'exit');
+    await bothServe('COFFEE');
+    assert.equal((await a.send('DELETE', '/push/devices/any')).status, 503);
+  });
+
+  await t.test('share again when Redis is back', { timeout: 30_000 }, async (t) => {
+    await startRedis(t, port);
+    while (!replicas.every(({ output }) => output().endsWith('Redis is back.\n'))) await sleep(50);
+    await bothServe('SUGAR');
+    assert.equal(providers.calls('quotes:SUGAR'), 1);
+  });
+});
+
+test('replicas share the rate limit, and each keeps one without Redis', async (t) => {
+  const { redis, replicas } = await startReplicas(t, { RATE_LIMIT_PER_MINUTE: '2' });
+  async function statuses(...order) {
+    const seen = [];
+    for (const replica of order) seen.push((await replicas[replica].get('/assets')).status);
+    return seen;
+  }
+  assert.deepEqual(await statuses(0, 1, 0, 1), [200, 200, 429, 429]);
+  redis.kill('SIGKILL');
+  await once(redis, 'exit');
+  assert.deepEqual(await statuses(0, 0, 0), [200, 200, 429]);
+});
