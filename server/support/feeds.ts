@@ -1,5 +1,5 @@
 import type { SampleFeed } from '../src/demo/news';
-import publishers from '../src/demo/publishers.json';
+import publishers from '../src/demo/publishers.json' with { type: 'json' };
 import { seedOf } from '../src/demo/wire';
 
 const WORDS = publishers.flatMap(({ titles }) => titles.join(' ').toLowerCase().split(' '));
