@@ -11,7 +11,7 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
-import { join, relative } from 'node:path';
+import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
@@ -47,6 +47,16 @@ const run = (command: string, folder: string) =>
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   });
 
+function preloadFonts() {
+  const page = join(WEB, 'index.html');
+  const links = readdirSync(WEB, { recursive: true, encoding: 'utf8' })
+    .filter((path) => path.endsWith('.ttf'))
+    .map(
+      (path) => `<link rel="preload" as="font" crossorigin href="/${path.replaceAll(sep, '/')}">`,
+    );
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+}
+
 async function precompress(path: string) {
   const content = await readFile(path);
   await Promise.all([
@@ -61,6 +71,7 @@ const upToDate = existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
 if (!upToDate || !process.argv.includes('--if-needed')) {
   rmSync(STAMP, { force: true });
   run('npx expo export --platform web --output-dir ../dist/web', 'app');
+  preloadFonts();
   // Metro cannot bundle a worker.
   copyFileSync(join(ROOT, 'node_modules/maplibre-gl/dist', MAP_WORKER), join(WEB, MAP_WORKER));
   await Promise.all(

@@ -34,5 +34,5 @@ export function Choices<Value extends string>({
 
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  choice: { flexGrow: 1, paddingHorizontal: 12 },
+  choice: { flexGrow: 1, minWidth: 56, paddingHorizontal: 12 },
 });

@@ -1,17 +1,11 @@
-import createIconSet from '@expo/vector-icons/createIconSet';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo } from 'react';
-import { Platform } from 'react-native';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
+import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@Constants/palette';
-import { useTheme } from '@Hooks/useTheme';
+import { FACES } from '@Constants/typography';
 import type { IconName } from '@Types/icon';
 
-// iOS knows the embedded font by its capitalised name, and would load it again under the other.
-const Glyph =
-  Platform.OS === 'ios'
-    ? createIconSet(Ionicons.glyphMap, 'Ionicons', Ionicons.font.ionicons)
-    : Ionicons;
+import { Label } from './Label';
 
 interface IconProps {
   name: IconName;
@@ -19,6 +13,16 @@ interface IconProps {
   tone?: Tone;
 }
 
-export const Icon = memo(function Icon({ name, size = 20, tone = 'text' }: IconProps) {
-  return <Glyph name={name} size={size} color={useTheme().colors[tone]} aria-hidden />;
-});
+/** Plain text in the icon font. The package's component would stay blank until it had checked it. */
+export const Icon = ({ name, size = 20, tone }: IconProps) => (
+  <Label
+    aria-hidden
+    allowFontScaling={false}
+    tone={tone}
+    style={[styles.glyph, { fontSize: size, width: size, lineHeight: size }]}
+  >
+    {String.fromCodePoint(glyphs[name])}
+  </Label>
+);
+
+const styles = StyleSheet.create({ glyph: { fontFamily: FACES.icons, userSelect: 'none' } });

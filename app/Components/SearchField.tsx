@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { CARD_PADDING, RADIUS } from '@Constants/metrics';
@@ -18,8 +19,9 @@ interface SearchFieldProps {
 
 export function SearchField({ label, text, onChange }: SearchFieldProps) {
   const styles = useStyles();
+  const [focused, setFocused] = useState(false);
   return (
-    <Row style={styles.field}>
+    <Row style={[styles.field, focused && styles.focused]}>
       <Icon name="search" tone="muted" />
       <TextInput
         aria-label={label}
@@ -27,6 +29,8 @@ export function SearchField({ label, text, onChange }: SearchFieldProps) {
         placeholderTextColor={useTheme().colors.muted}
         value={text}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
@@ -46,7 +50,14 @@ export function SearchField({ label, text, onChange }: SearchFieldProps) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  field: { paddingLeft: CARD_PADDING, borderRadius: RADIUS, backgroundColor: colors.card },
+  field: {
+    paddingLeft: CARD_PADDING,
+    borderRadius: RADIUS,
+    borderWidth: 1,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.link },
   input: {
     ...TEXT_VARIANTS.body,
     flex: 1,
@@ -54,5 +65,7 @@ const useStyles = themedStyles((colors) => ({
     minHeight: 48,
     paddingHorizontal: 4,
     color: colors.text,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
 }));

@@ -8,11 +8,17 @@ export const FACES = {
   regular: face(400, 'Regular'),
   medium: face(500, 'Medium'),
   semiBold: face(600, 'SemiBold'),
+  icons: Platform.OS === 'ios' ? 'Ionicons' : 'ionicons',
 };
 
 export const TEXT_VARIANTS = {
   hero: { fontFamily: FACES.semiBold, fontSize: 40 },
-  figure: { fontFamily: FACES.semiBold, fontSize: 32, fontVariant: ['tabular-nums'] },
+  figure: {
+    fontFamily: FACES.semiBold,
+    fontSize: 32,
+    lineHeight: 40,
+    fontVariant: ['tabular-nums'],
+  },
   title: { fontFamily: FACES.semiBold, fontSize: 24 },
   subtitle: { fontFamily: FACES.semiBold, fontSize: 20 },
   strong: { fontFamily: FACES.semiBold, fontSize: 16 },

@@ -1,13 +1,10 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { type Scheme, type Theme, THEMES } from '@Constants/palette';
-import { usePreference } from '@Services/Saved/preferences';
+import type { Scheme, Theme } from '@Constants/palette';
+import { ThemeContext } from '@Contexts/theme';
 
-export function useTheme(): Theme {
-  const chosen = usePreference('theme');
-  const system = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return THEMES[chosen === 'system' ? system : chosen];
-}
+export const useTheme = () => use(ThemeContext);
 
 /** Makes a hook for styles that are built once per theme. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

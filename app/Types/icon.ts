@@ -1,3 +1,3 @@
-import type Ionicons from '@expo/vector-icons/Ionicons';
+import type glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof glyphs;

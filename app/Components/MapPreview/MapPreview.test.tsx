@@ -3,13 +3,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useAssets } from 'expo-asset';
 
 import { THEMES } from '@Constants/palette';
+import { Themed } from '@Contexts/theme';
 import { changePreferences } from '@Services/Saved/preferences';
 
 import MapPreview from './MapPreview';
 
-jest.mock('@maplibre/maplibre-react-native', () => ({ Map: 'Map', Camera: 'Camera' }));
 jest.mock('expo-asset', () => ({ ...jest.requireActual('expo-asset'), useAssets: jest.fn() }));
-jest.mock('../../Assets/Map/world.pmtiles', () => 1);
 
 const READING = { latitude: 51.45, longitude: -0.97 };
 const BRIGHTON = { latitude: 50.82, longitude: -0.14 };
@@ -18,7 +17,7 @@ const drawnText = (text) => screen.queryByText(text, { includeHiddenElements: tr
 const drawnStyle = () => screen.UNSAFE_getByType(MapView).props.mapStyle;
 
 function showHome() {
-  render(<MapPreview {...READING} label="Home" />);
+  render(<MapPreview {...READING} label="Home" />, { wrapper: Themed });
   fireEvent(screen.getByRole('img', { name: 'Map of Home' }), 'layout', {
     nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 180 } },
   });

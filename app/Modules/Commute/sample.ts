@@ -20,7 +20,7 @@ const SAMPLE_PLACES: Place[] = [
     longitude: -0.0922,
   },
 ];
-const USUAL_SECONDS = 1200;
+const USUAL_SECONDS = 30 * 60;
 
 export function fillSampleCommute() {
   SAMPLE_PLACES.filter(({ kind }) => !getPlace(kind)).forEach(savePlace);

@@ -1,29 +1,20 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 
 import { deferred } from '@Components/deferred';
-import { PageDots } from '@Components/PageDots';
-import { Pager } from '@Components/Pager';
 import { CARD_PADDING } from '@Constants/metrics';
 import { useAfterFirstPaint } from '@Hooks/useAfterFirstPaint';
-import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { announce } from '@Services/Device/announce';
 import type { WatchedAsset } from '@Services/Saved/watchlist';
 import { openSheet } from '@Services/sheets';
 import { keyProps } from '@Utils/keys';
 
 import { PAGE_HEIGHT, QuotePage } from './QuotePage';
+import { DOTS_HEIGHT, SwipedPages } from './SwipedPages';
 
 const AssetSheet = deferred(async () => (await import('./AssetSheet')).AssetSheet);
 
-const DOTS_HEIGHT = 16;
 export const PAGER_HEIGHT = PAGE_HEIGHT + DOTS_HEIGHT;
-
-const symbolOf = ({ symbol }: WatchedAsset) => symbol;
-
-const showDetails = ({ symbol }: WatchedAsset, showPage: (index: number) => void) =>
-  openSheet('Asset details', <AssetSheet symbol={symbol} onSwitch={showPage} />);
 
 interface AssetPagerProps {
   assets: WatchedAsset[];
@@ -32,14 +23,13 @@ interface AssetPagerProps {
 }
 
 export function AssetPager({ assets, index, showPage }: AssetPagerProps) {
-  const width = useColumnWidth();
-  const progress = useSharedValue(index);
-  // Pages lie on top of each other, so the pager takes the height of the tallest.
-  const [heights, setHeights] = useState<Record<string, number>>({});
-  const height = Math.max(PAGE_HEIGHT, ...assets.map(({ symbol }) => heights[symbol] ?? 0));
   const swipeable = useAfterFirstPaint();
-
-  const turnTo = useCallback(
+  const onOpen = useCallback(
+    ({ symbol }: WatchedAsset) =>
+      openSheet('Asset details', <AssetSheet symbol={symbol} onSwitch={showPage} />),
+    [showPage],
+  );
+  const onTurn = useCallback(
     (target: number) => {
       const asset = assets[target];
       if (!asset) return;
@@ -49,27 +39,8 @@ export function AssetPager({ assets, index, showPage }: AssetPagerProps) {
     [assets, showPage],
   );
 
-  const renderPage = useCallback(
-    (asset: WatchedAsset) => {
-      const open = () => {
-        // A swipe made with a mouse ends in a click.
-        if (Math.abs(progress.get() - asset.position) > 0.02) return;
-        showDetails(asset, showPage);
-      };
-      const onHeight = (measured: number) =>
-        setHeights((all) =>
-          Math.max(PAGE_HEIGHT, measured) === (all[asset.symbol] ?? PAGE_HEIGHT)
-            ? all
-            : { ...all, [asset.symbol]: Math.max(PAGE_HEIGHT, measured) },
-        );
-      return (
-        <QuotePage asset={asset} width={width} onOpen={open} onTurn={turnTo} onHeight={onHeight} />
-      );
-    },
-    [progress, showPage, turnTo, width],
-  );
-
   const current = assets[index];
+  if (!current) return null;
   return (
     <View
       testID="markets-pager"
@@ -77,43 +48,26 @@ export function AssetPager({ assets, index, showPage }: AssetPagerProps) {
       aria-label="Watched assets"
       tabIndex={0}
       {...keyProps({
-        ArrowLeft: () => turnTo(index - 1),
-        ArrowRight: () => turnTo(index + 1),
-        ' ': current && (() => showDetails(current, showPage)),
+        ArrowLeft: () => onTurn(index - 1),
+        ArrowRight: () => onTurn(index + 1),
+        ' ': () => onOpen(current),
       })}
-      style={styles.pager}
+      style={[styles.pager, !swipeable && styles.roomForDots]}
     >
       {swipeable ? (
-        <Pager
+        <SwipedPages
           // A new list starts on the right page, rather than sliding there.
-          key={assets.map(symbolOf).join()}
-          pages={assets}
-          keyOf={symbolOf}
-          renderPage={renderPage}
-          index={index}
-          onIndexChange={showPage}
-          progress={progress}
-          width={width}
-          height={height}
+          key={assets.map(({ symbol }) => symbol).join()}
+          {...{ assets, index, showPage, onOpen, onTurn }}
         />
       ) : (
-        current && renderPage(current)
+        <QuotePage asset={current} onOpen={onOpen} onTurn={onTurn} />
       )}
-      <View style={styles.dots}>
-        <PageDots
-          name="markets"
-          labels={assets.map(({ displayName }) => displayName)}
-          index={index}
-          progress={progress}
-          onSelect={showPage}
-        />
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   pager: { marginHorizontal: -CARD_PADDING },
-  // The dots' targets reach into the card's padding and the page above.
-  dots: { height: DOTS_HEIGHT, justifyContent: 'center', top: 4 },
+  roomForDots: { paddingBottom: DOTS_HEIGHT },
 });

@@ -7,6 +7,7 @@ import { Row } from '@Components/Row';
 import { StateView } from '@Components/StateView';
 import { Touchable } from '@Components/Touchable';
 import { CARD_PADDING } from '@Constants/metrics';
+import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { useMomentText } from '@Hooks/useMomentText';
 import type { WatchedAsset } from '@Services/Saved/watchlist';
 import type { ModuleState } from '@Types/moduleState';
@@ -24,12 +25,11 @@ const NOT_FOUND = 'Symbol unavailable';
 const FIGURES_WIDTH = 200;
 const MIN_SPARK_WIDTH = 60;
 
-interface QuotePageProps {
+export interface QuotePageProps {
   asset: WatchedAsset;
-  width: number;
-  onOpen: () => void;
+  onOpen: (asset: WatchedAsset) => void;
   onTurn: (index: number) => void;
-  onHeight: (height: number) => void;
+  onHeight?: (asset: WatchedAsset, height: number) => void;
 }
 
 function spokenState(
@@ -51,13 +51,14 @@ function spokenState(
     .join(', ');
 }
 
-export function QuotePage({ asset, width, onOpen, onTurn, onHeight }: QuotePageProps) {
+export function QuotePage({ asset, onOpen, onTurn, onHeight }: QuotePageProps) {
   const { assets, stateOf } = useQuotes();
   const state = stateOf(asset.symbol);
   const quote = 'payload' in state ? state.payload : null;
   const momentText = useMomentText();
   const timeOf = ({ quotedAt }: Quote) => `at ${momentText(quotedAt)}`;
-  const sparkWidth = width - 2 * CARD_PADDING - FIGURES_WIDTH * useWindowDimensions().fontScale;
+  const sparkWidth =
+    useColumnWidth() - 2 * CARD_PADDING - FIGURES_WIDTH * useWindowDimensions().fontScale;
   const turn = (step: number) =>
     assets[asset.position + step] && (() => onTurn(asset.position + step));
 
@@ -66,7 +67,7 @@ export function QuotePage({ asset, width, onOpen, onTurn, onHeight }: QuotePageP
       testID={`markets-page-${asset.symbol}`}
       aria-label={`${asset.displayName}, ${spokenState(state, asset, timeOf)}. ${asset.position + 1} of ${assets.length}.`}
       tabIndex={-1}
-      onPress={onOpen}
+      onPress={() => onOpen(asset)}
       {...actionProps([
         { name: 'next', label: 'Next asset', run: turn(1) },
         { name: 'previous', label: 'Previous asset', run: turn(-1) },
@@ -75,7 +76,9 @@ export function QuotePage({ asset, width, onOpen, onTurn, onHeight }: QuotePageP
       <Row
         gap={4}
         style={styles.page}
-        onLayout={({ nativeEvent }) => onHeight(Math.ceil(nativeEvent.layout.height))}
+        onLayout={
+          onHeight && (({ nativeEvent }) => onHeight(asset, Math.ceil(nativeEvent.layout.height)))
+        }
       >
         <View style={styles.figures}>
           <Label variant="strong">

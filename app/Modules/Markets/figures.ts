@@ -2,15 +2,11 @@ import type { AssetKind } from '@morning-board/contract';
 
 import { MINUS } from '@Utils/text';
 
-const formats: Record<number, Intl.NumberFormat> = {};
-
-function digits(value: number, decimals: number) {
-  const format = (formats[decimals] ??= new Intl.NumberFormat('en-US', {
-    minimumFractionDigits: decimals,
-    maximumFractionDigits: decimals,
-  }));
-  return format.format(Math.abs(value));
-}
+// Not Intl, whose first use would take a tenth of the board's opening time.
+const digits = (value: number, decimals: number) =>
+  Math.abs(value)
+    .toFixed(decimals)
+    .replace(/\B(?=(\d{3})+\.)/g, ',');
 
 /** The sign of what is shown: a value that rounds to zero has none. */
 const shownSign = (value: number, decimals: number) =>

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
-import { LayoutAnimationConfig, useReducedMotion } from 'react-native-reanimated';
+import { AccessibilityInfo, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@Components/Banner';
 import { PillButton } from '@Components/Buttons';
@@ -18,6 +17,7 @@ import { goTo } from '@Services/navigator';
 import { BoardHeader } from './BoardHeader';
 import { CardSlot } from './CardSlot';
 import { GlanceRow } from './GlanceRow';
+import { SlotGroup } from './MovingSlot';
 
 function reportBoardShown() {
   usePresence.setState({ boardShown: true });
@@ -41,9 +41,9 @@ export function BoardScreen() {
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const cards = useRef(new Map<string, View | null>()).current;
-  const animated = !useReducedMotion();
   const showCard = useCallback(
-    (id: string) => {
+    async (id: string) => {
+      const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
       if (!content.current) return;
       cards
         .get(id)
@@ -51,7 +51,7 @@ export function BoardScreen() {
           scroller.current?.scrollTo({ y: y - GUTTER, animated }),
         );
     },
-    [cards, animated],
+    [cards],
   );
 
   return (
@@ -75,12 +75,12 @@ export function BoardScreen() {
               text="You are offline. Showing saved data."
             />
           )}
-          <LayoutAnimationConfig skipEntering>
+          <SlotGroup style={styles.content}>
             <GlanceRow modules={modules} onShow={showCard} />
             {modules.map((module) => (
               <CardSlot key={module.id} module={module} cards={cards} />
             ))}
-          </LayoutAnimationConfig>
+          </SlotGroup>
           {modules.length === 0 && (
             <Prompt message="No modules on. Open Settings to add some.">
               <PillButton title="Open Settings" onPress={() => goTo('Settings')} />

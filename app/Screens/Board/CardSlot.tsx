@@ -1,7 +1,6 @@
 import { memo, useMemo } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import type { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { CardFrame } from '@Components/CardFrame';
 import { deferred } from '@Components/deferred';
@@ -12,7 +11,7 @@ import { thud } from '@Services/Device/haptics';
 import { openSheet } from '@Services/sheets';
 import type { BoardModule } from '@Types/boardModule';
 
-import { SLOT_MOTION } from './motion';
+import { MovingSlot } from './MovingSlot';
 
 const CardMenu = deferred(async () => (await import('./CardMenu')).CardMenu);
 
@@ -31,14 +30,13 @@ interface CardSlotProps {
 
 export function CardSlot({ module, cards }: CardSlotProps) {
   return (
-    <Animated.View
-      {...SLOT_MOTION}
+    <MovingSlot
       ref={(view: View | null) => void cards.set(module.id, view)}
       testID={`card-${module.id}`}
       style={useStyles().card}
     >
       <GuardedCard module={module} />
-    </Animated.View>
+    </MovingSlot>
   );
 }
 

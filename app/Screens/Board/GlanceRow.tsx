@@ -1,7 +1,6 @@
 import { memo, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 
 import { GlanceTile } from '@Components/GlanceTile';
 import { ModuleSlotContext } from '@Contexts/moduleSlot';
@@ -9,7 +8,7 @@ import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { useNow } from '@Hooks/useNow';
 import type { BoardModule } from '@Types/boardModule';
 
-import { SLOT_MOTION } from './motion';
+import { MovingSlot } from './MovingSlot';
 
 const GAP = 6;
 const MIN_TILE_WIDTH = 60;
@@ -30,9 +29,9 @@ export function GlanceRow({ modules, onShow }: GlanceRowProps) {
   return (
     <View style={styles.row}>
       {modules.map((module) => (
-        <Animated.View key={module.id} {...SLOT_MOTION} style={[styles.slot, { flexBasis }]}>
+        <MovingSlot key={module.id} style={[styles.slot, { flexBasis }]}>
           <GuardedTile module={module} onShow={onShow} />
-        </Animated.View>
+        </MovingSlot>
       ))}
     </View>
   );

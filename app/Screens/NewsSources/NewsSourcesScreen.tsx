@@ -61,6 +61,7 @@ function SourcePicker({ catalogue }: { catalogue: NewsSource[] }) {
             title={title}
             kind={on ? 'primary' : 'plain'}
             onPress={() => toggle(sources)}
+            style={styles.category}
           />
         ))}
       </Row>
@@ -83,4 +84,7 @@ function SourcePicker({ catalogue }: { catalogue: NewsSource[] }) {
   );
 }
 
-const styles = StyleSheet.create({ categories: { rowGap: 6 } });
+const styles = StyleSheet.create({
+  categories: { rowGap: 6 },
+  category: { flexGrow: 1, paddingHorizontal: 12 },
+});

@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { flushSync } from 'react-dom';
+
+import { App } from './App';
+
+// A browser keeps the compiled form of whatever ran while this script did. Drawing the board now,
+// not in a later task, lets every later visit skip compiling it.
+flushSync(() => registerRootComponent(App));

@@ -1,0 +1,60 @@
+import type { Locator, Page } from '@playwright/test';
+
+export interface Spot {
+  x: number;
+  y: number;
+}
+
+export interface Pointer {
+  down(at: Spot): Promise<unknown>;
+  move(to: Spot): Promise<unknown>;
+  up(): Promise<unknown>;
+  cancel(): Promise<unknown>;
+}
+
+/** Real touch: the events enter Chromium where a screen's would. */
+export async function fingerOn(page: Page): Promise<Pointer> {
+  const devtools = await page.context().newCDPSession(page);
+  const send = (
+    type: 'touchStart' | 'touchMove' | 'touchEnd' | 'touchCancel',
+    ...touchPoints: Spot[]
+  ) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  return {
+    down: (at) => send('touchStart', at),
+    move: (to) => send('touchMove', to),
+    up: () => send('touchEnd'),
+    cancel: () => send('touchCancel'),
+  };
+}
+
+export const mouseOn = ({ mouse, keyboard }: Page): Pointer => ({
+  down: ({ x, y }) => mouse.move(x, y).then(() => mouse.down()),
+  move: ({ x, y }) => mouse.move(x, y),
+  up: () => mouse.up(),
+  cancel: () => keyboard.press('Escape').then(() => mouse.up()),
+});
+
+/** Waits until the element has stopped moving. */
+export async function centreOf(element: Locator): Promise<Spot> {
+  await element.scrollIntoViewIfNeeded();
+  const box = await element.boundingBox();
+  if (!box) throw new Error(`${element} is not on screen.`);
+  return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
+}
+
+export async function glide(pointer: Pointer, from: Spot, by: Partial<Spot>, steps = 10) {
+  for (let step = 1; step <= steps; step++) {
+    await pointer.move({
+      x: from.x + ((by.x ?? 0) * step) / steps,
+      y: from.y + ((by.y ?? 0) * step) / steps,
+    });
+  }
+}
+
+export async function swipe(pointer: Pointer, element: Locator, by: Partial<Spot>, steps?: number) {
+  const centre = await centreOf(element);
+  const from = { x: centre.x - (by.x ?? 0) / 2, y: centre.y };
+  await pointer.down(from);
+  await glide(pointer, from, by, steps);
+  await pointer.up();
+}
