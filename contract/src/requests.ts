@@ -73,9 +73,15 @@ export const placesQuery = z.object({ q: requiredText(200) });
 
 export const deviceParams = z.object({ id: z.string() });
 
-function isTimeZone(timeZone: string) {
+/** Each format holds native memory that the collector does not count, so a zone is tried once. */
+const knownZones = new Set<string>();
+
+function isTimeZone(name: string) {
+  const timeZone = name.toLowerCase();
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    if (!knownZones.has(timeZone)) new Intl.DateTimeFormat('en', { timeZone });
+    knownZones.add(timeZone);
+    return true;
   } catch {
     return false;
   }

@@ -1,5 +1,5 @@
 import { build } from 'esbuild';
-import { copyFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
@@ -11,6 +11,7 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
+  define: { BUNDLED_ENV_EXAMPLE: JSON.stringify(readFileSync(fromRoot('.env.example'), 'utf8')) },
   // Names stay, so that a logged stack can be read.
   minifyWhitespace: true,
   minifySyntax: true,
@@ -22,4 +23,3 @@ import { createRequire as createBundleRequire } from 'node:module';
 const require = createBundleRequire(import.meta.url);`,
   },
 });
-copyFileSync(fromRoot('.env.example'), fromRoot('dist/env.example'));

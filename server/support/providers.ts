@@ -66,12 +66,13 @@ export async function startProviders({ latencyMs = 0, feeds, keyless }: Options 
     for (const target of [...targets, undefined]) counts.set(target, (counts.get(target) ?? 0) + 1);
     for (const target of targets) lastCalls.set(target, call);
     const override = targets.map((target) => overrides.get(target)).find(Boolean);
-    if (latencyMs) await sleep(latencyMs);
-
-    if (typeof override === 'function') sendSample(response, await override(call));
-    else if (typeof override === 'object') sendSample(response, override);
-    else if (override) FAULTS[override](response, usualReply(call, sample));
-    else sendSample(response, usualReply(call, sample));
+    // The reply is worked out during the wait, so that it takes `latencyMs` and no longer.
+    const latency = latencyMs && sleep(latencyMs);
+    const given = typeof override === 'function' ? await override(call) : override;
+    const reply = typeof given === 'object' ? given : usualReply(call, sample);
+    await latency;
+    if (given && typeof given !== 'object') FAULTS[given](response, reply);
+    else sendSample(response, reply);
   }
 
   const { origin, environment, close } = await startSampleProviders({ feeds, answer });

@@ -10,7 +10,7 @@ import { SEEDED } from './harness';
 
 process.env.TZ = 'America/Los_Angeles';
 
-const read = (feed, contentType = null) =>
+const read = (feed, contentType) =>
   readFeed(Buffer.from(feed), 'https://news.example/feeds/rss.xml', contentType);
 
 const NINE = '2026-07-06T09:00:00Z';

@@ -1,10 +1,9 @@
 import { parse } from 'dotenv';
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { ENV_EXAMPLE } from '../src/startup/paths';
+import { envExample } from '../src/startup/files';
 import { readSettings } from '../src/startup/settings';
 import { folderWith, pick } from './harness';
 
@@ -20,7 +19,7 @@ test('the defaults are loopback, no provider and the built-in publishers', () =>
 });
 
 test('the example file is valid, and mentions every setting', () => {
-  const example = readFileSync(ENV_EXAMPLE, 'utf8');
+  const example = envExample();
   const settings = readSettings(parse(example));
   assert.ok(settings.OPEN_METEO_URL && settings.YAHOO_URL && settings.VALHALLA_URL);
   for (const name of Object.keys(settings).filter((key) => key === key.toUpperCase())) {

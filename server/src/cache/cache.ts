@@ -7,7 +7,7 @@ import { isCurrent, type Reading } from './reading';
 import type { SharedReadings } from './sharedReadings';
 
 const MAX_ENTRIES = 10_000;
-const MAX_JSON_CHARACTERS = 12_000_000;
+const MAX_JSON_CHARACTERS = 8_000_000;
 const FIRST_RETRY_MS = SECOND;
 const MAX_RETRY_MS = 30 * SECOND;
 
@@ -71,7 +71,9 @@ export class Cache {
   }
 
   async #refresh<Value>(resource: Resource<Value>, known: Reading<Value> | undefined) {
-    const reading = await (this.shared?.read(resource, known, ask) ?? ask(resource, known));
+    const reading = await (this.shared
+      ? this.shared.read(resource, known, (previous) => ask(resource, previous))
+      : ask(resource, known));
     const json = JSON.stringify(reading);
     // The copy frees its strings from the provider's whole reply, which V8 would otherwise keep.
     const copy = JSON.parse(json) as Reading<Value>;

@@ -14,10 +14,10 @@ const ignore = () => undefined;
 export class SharedReadings {
   constructor(private readonly redis: Redis) {}
 
-  async read<Value, Wanted extends { key: string; keepMs: number }>(
-    resource: Wanted,
+  async read<Value>(
+    resource: { key: string; keepMs: number },
     known: Reading<Value> | undefined,
-    ask: (resource: Wanted, previous: Reading<Value> | undefined) => Promise<Reading<Value>>,
+    ask: (previous: Reading<Value> | undefined) => Promise<Reading<Value>>,
   ) {
     const key = `reading:${resource.key}`;
     const claim = `claim:${resource.key}`;
@@ -26,7 +26,7 @@ export class SharedReadings {
     if (shared && isCurrent(shared)) return shared;
 
     const isNewer = (shared?.good?.fetchedAt ?? 0) >= (known?.good?.fetchedAt ?? 0);
-    const reading = await ask(resource, isNewer ? shared : known);
+    const reading = await ask(isNewer ? shared : known);
     await this.redis
       .multi()
       .set(key, JSON.stringify(reading), 'PX', resource.keepMs)

@@ -1,4 +1,5 @@
 import type { Headline } from '@morning-board/contract';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 
 import type { Resource } from '../cache/cache';
 import { Upstream, type UpstreamReply } from '../upstream/client';
@@ -38,8 +39,7 @@ function newest(items: FeedItem[], { id, name, category }: FeedSource) {
   return [...byUrl.values()];
 }
 
-function conditionsFrom(headers: Headers) {
-  const [etag, modified] = [headers.get('etag'), headers.get('last-modified')];
+function conditionsFrom({ etag, 'last-modified': modified }: UpstreamReply['headers']) {
   return {
     ...(etag && { 'if-none-match': etag }),
     ...(modified && { 'if-modified-since': modified }),
@@ -54,7 +54,7 @@ export function feedResource(source: FeedSource, userAgent: string): Resource<Fe
     if (status >= 300) throw upstream.refusal(status);
     let items;
     try {
-      items = readFeed(body, url, headers.get('content-type'));
+      items = readFeed(body, url, headers['content-type']);
     } catch {
       throw upstream.failure('is not a readable feed');
     }
@@ -72,6 +72,8 @@ export function feedResource(source: FeedSource, userAgent: string): Resource<Fe
     async load(lastGood) {
       const headers = { accept: ACCEPT, ...lastGood?.conditions };
       const reply = await upstream.request(new URL(source.url), { headers });
+      // Parsing is the server's longest task, so replies that arrived with this one go first.
+      await nextTurn();
       const value = reply.status === 304 && lastGood ? lastGood : toFeed(reply);
       return { value, freshMs: FRESH_MS };
     },

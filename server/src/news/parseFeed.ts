@@ -79,9 +79,9 @@ function webUrl(link: Text, base: string) {
 }
 
 /** The items that have a title, a web link and a date. Throws when the bytes are not a feed. */
-export function readFeed(bytes: Buffer, feedUrl: string, contentType: string | null): FeedItem[] {
+export function readFeed(bytes: Buffer, feedUrl: string, contentType = ''): FeedItem[] {
   const text = decodeBuffer(bytes.subarray(bytes.findIndex((byte) => byte > 0x20)), {
-    transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType ?? '')?.[1],
+    transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
     defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252',
   });
   const { base, items = [] } = rawFeed(text);

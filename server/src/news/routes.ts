@@ -9,7 +9,7 @@ import { feedResource } from './feed';
 import { selectSources } from './sources';
 
 /** How long the other feeds get once the first has answered. */
-const GRACE_MS = 600;
+const GRACE_MS = 500;
 
 export function newsRoutes(api: Api, settings: Settings, { cache, bodies }: Shared) {
   const catalogue = settings.newsSources.map((source) => ({

@@ -15,7 +15,7 @@ import { pricesOf, type Prices } from './prices';
 import type { QuoteProvider } from './provider';
 
 /** How long the other symbols get once the first has a price. */
-const GRACE_MS = 1500;
+const GRACE_MS = 1000;
 
 function toEntry(symbol: string, reading: Reading<Prices> | undefined): QuoteEntry {
   if (reading && !reading.good) return { symbol, unavailable: true };

@@ -2,7 +2,7 @@ import { parse } from 'dotenv';
 import { existsSync, writeFileSync } from 'node:fs';
 import { createInterface } from 'node:readline';
 
-import { ENV_EXAMPLE } from './paths';
+import { envExample } from './files';
 import { readText, withoutBlanks, type Environment } from './settings';
 
 const ENV_FILE = '.env';
@@ -26,14 +26,14 @@ export const hasProvider = (environment: Environment) =>
   PROVIDER_ADDRESSES.some((name) => environment[name]);
 
 /** Each address in the example file, with the comment above it that sums up its terms. */
-const publicProviders = () => [...readText(ENV_EXAMPLE).matchAll(/^# (.+)\r?\n\w+_URL=(.+)/gm)];
+const publicProviders = () => [...envExample().matchAll(/^# (.+)\r?\n\w+_URL=(.+)/gm)];
 
 /** Adds to a `.env` that exists, because it may hold the operator's other settings. */
 export function savePublicProviders() {
   const existing = envFileText();
   const text = existing.trim()
     ? [existing.trimEnd(), ...publicProviders().map(([lines]) => lines)].join('\n\n') + '\n'
-    : readText(ENV_EXAMPLE);
+    : envExample();
   // Keys are likely to be added to it.
   writeFileSync(ENV_FILE, text, { mode: 0o600 });
   console.log(`Saved the public providers' addresses in ${ENV_FILE}.`);

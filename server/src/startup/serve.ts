@@ -3,9 +3,10 @@ import type { AddressInfo } from 'node:net';
 
 import { buildApp } from '../app';
 import { SECOND } from '../util/time';
-import { WEB_ROOT } from './paths';
+import { WEB_ROOT } from './files';
 import { readSettings, StartError, type Environment } from './settings';
 import { summary } from './summary';
+import { keepHeapSmall, warmUp } from './tuning';
 
 /** Longer than any provider call, and shorter than the 10 s after which Docker kills. */
 const DRAIN_MS = 8 * SECOND;
@@ -36,5 +37,7 @@ export async function serve(environment: Environment, isSample: boolean) {
     );
   });
   drainOnSignal(app);
+  keepHeapSmall();
+  warmUp();
   console.log(summary(settings, (app.server.address() as AddressInfo).port, isSample));
 }

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 
-import { WEB_ROOT } from './paths';
+import { WEB_ROOT } from './files';
 import type { Settings } from './settings';
 
 function liveLines(settings: Settings) {

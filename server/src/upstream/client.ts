@@ -1,3 +1,4 @@
+import type { IncomingHttpHeaders } from 'node:http';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type * as z from 'zod';
 
@@ -6,6 +7,7 @@ import { warn } from '../util/log';
 import { Problem } from '../util/problem';
 import { MINUTE, SECOND } from '../util/time';
 import { Pace, type Rate } from './pace';
+import { ACCEPTED_ENCODINGS, readBody, send } from './transport';
 
 const DEADLINE_MS = 6 * SECOND;
 const MAX_BODY_BYTES = 5 * 1024 * 1024;
@@ -22,12 +24,12 @@ export interface UpstreamOptions {
 interface Call {
   headers?: Record<string, string>;
   /** Sent as JSON in a POST. */
-  body?: unknown;
+  body?: object;
 }
 
 export interface UpstreamReply {
   status: number;
-  headers: Headers;
+  headers: IncomingHttpHeaders;
   /** Where the body came from, after any redirects. */
   url: string;
   body: Buffer;
@@ -43,17 +45,19 @@ export class Upstream {
   }
 
   /** Resolves with a success, a 304, or a 400 or 404, whose meaning only an adapter knows. */
-  async request(url: URL, call: Call = {}): Promise<UpstreamReply> {
+  async request(address: URL, call: Call = {}): Promise<UpstreamReply> {
     const deadline = new AbortController();
     const timer = setTimeout(() => deadline.abort(), DEADLINE_MS);
     try {
       await this.#awaitTurn();
-      const response = await this.#follow(url, call, deadline.signal);
-      const { ok, status, headers } = response;
-      if (status === 429) this.#pace.backOff(headers.get('retry-after'));
+      const { response, url } = await this.#follow(address, call, deadline.signal);
+      const { statusCode: status = 0, headers } = response;
+      if (status === 429) this.#pace.backOff(headers['retry-after']);
       else this.#pace.accepted();
-      if (!ok && ![304, 400, 404].includes(status)) throw this.refusal(status);
-      return { status, headers, url: response.url, body: await this.#readBody(response) };
+      if (status >= 300 && ![304, 400, 404].includes(status)) throw this.refusal(status);
+      const body = await readBody(response, MAX_BODY_BYTES);
+      if (!body) throw this.failure('sent more than 5 MB');
+      return { status, headers, url: url.href, body };
     } catch (error) {
       const timedOut = deadline.signal.aborted;
       // Frees the connection of a body that was not read to its end.
@@ -97,33 +101,24 @@ export class Upstream {
     if (this.#pace.isBackingOff) throw this.failure('asked for a pause');
   }
 
-  async #follow(first: URL, { headers, body }: Call, signal: AbortSignal) {
+  async #follow(first: URL, call: Call, signal: AbortSignal) {
+    const { userAgent } = this.options;
+    const headers = {
+      'user-agent': userAgent,
+      'accept-encoding': ACCEPTED_ENCODINGS,
+      ...call.headers,
+    };
+    const body = call.body && JSON.stringify(call.body);
     let url = first;
     for (let hop = 0; hop <= MAX_REDIRECTS; hop += 1) {
-      const response = await fetch(url, {
-        signal,
-        redirect: 'manual',
-        headers: { 'user-agent': this.options.userAgent, ...headers },
-        ...(body !== undefined && { method: 'POST', body: JSON.stringify(body) }),
-      });
-      const location = REDIRECTS.has(response.status) && response.headers.get('location');
-      if (!location) return response;
-      await response.body?.cancel();
+      const response = await send(url, { method: body ? 'POST' : 'GET', headers, signal }, body);
+      const location = REDIRECTS.has(response.statusCode ?? 0) && response.headers.location;
+      if (!location) return { response, url };
+      response.destroy();
       url = new URL(location, url);
       if (!mayRedirect(first, url)) throw this.failure('redirected to an unsafe address');
     }
     throw this.failure('redirected too often');
-  }
-
-  async #readBody({ body }: Response) {
-    const chunks: Uint8Array[] = [];
-    let size = 0;
-    for await (const chunk of body ?? []) {
-      size += chunk.length;
-      if (size > MAX_BODY_BYTES) throw this.failure('sent more than 5 MB');
-      chunks.push(chunk);
-    }
-    return Buffer.concat(chunks);
   }
 }
 

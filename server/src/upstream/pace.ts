@@ -33,10 +33,10 @@ export class Pace {
     return performance.now() < this.#pausedUntil;
   }
 
-  backOff(retryAfter: string | null) {
+  backOff(retryAfter = '') {
     // Calls that were in flight together are refused together, which is one refusal.
     if (this.isBackingOff) return;
-    const asked = Number(retryAfter) * SECOND || Date.parse(retryAfter ?? '') - Date.now();
+    const asked = Number(retryAfter) * SECOND || Date.parse(retryAfter) - Date.now();
     const pause = asked > 0 ? asked : FIRST_BACK_OFF_MS * 2 ** this.#refusals;
     this.#refusals += 1;
     this.#pausedUntil = performance.now() + Math.min(pause, MAX_BACK_OFF_MS);
