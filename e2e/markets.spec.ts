@@ -50,6 +50,26 @@ test('dots, arrow keys and the mouse turn pages, through a change of width', asy
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test('a page that is dropped without a flick settles on the nearer side', async ({
+  page,
+  finger,
+}) => {
+  for (const [distance, index] of [
+    [-100, 0],
+    [-260, 1],
+  ]) {
+    const from = { ...(await centreOf(page.getByTestId('markets-pager'))), x: 340 };
+    await finger.down(from);
+    await glide(finger, from, { x: distance });
+    for (const tremble of [1, 2, 3]) {
+      await page.waitForTimeout(150);
+      await finger.move({ ...from, x: from.x + distance + tremble });
+    }
+    await finger.up();
+    await expectPage(page, index);
+  }
+});
+
 test('a vertical drag that starts on the card scrolls the board', async ({ page, finger }) => {
   await swipe(finger, page.getByTestId('markets-pager'), { x: 4, y: -120 });
   await expect
@@ -98,6 +118,8 @@ test('the sheet changes range, reads the chart under a finger, and switches asse
   await glide(finger, from, { x: -140 });
   await expect(readout).not.toHaveText(middle);
   await expect(readout).toContainText(/\d+ \w{3} \d{4}/);
+  // Lifted in motion, it would count as a fling, and Chromium would swallow the next tap.
+  await page.waitForTimeout(300);
   await finger.up();
   await expect(readout).toContainText('past month');
 
@@ -136,6 +158,8 @@ test('assets are added, reordered and removed, and the page stays on its own', a
     ASSETS.map(({ symbol }) => symbol),
   );
   for (const { displayName } of ASSETS.slice(3)) await button(page, `Remove ${displayName}`).tap();
+  // The list accepts a drag once the notice has slid in.
+  await page.waitForTimeout(600);
   await dragRow(page, finger, 'asset-handle-GOLD', -1);
   await expectOrder(page, 'asset-row-', ['SPX', 'GOLD', 'EURUSD']);
 

@@ -30,6 +30,8 @@ export function CardFrame<Payload>({ icon, accessory, ...content }: CardFramePro
           aria-label={module.title}
           accessibilityHint="Opens the card's menu"
           onLongPress={openMenu}
+          // A browser would turn the finger's release into a click on the menu now beneath it.
+          onTouchEnd={(event) => event.preventDefault()}
           {...actionProps([
             { name: 'activate', label: 'Open menu', run: openMenu },
             { name: 'longpress', label: 'Move or hide', run: openMenu },

@@ -1,19 +1,16 @@
 import { memo, type ReactElement, useCallback, useEffect, useMemo, useRef } from 'react';
-import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated';
 import {
-  Carousel,
-  type CarouselPanGesture,
-  type CarouselRef,
-} from 'react-native-reanimated-carousel';
+  type SharedValue,
+  useAnimatedReaction,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { scheduleOnRN } from 'react-native-worklets';
 
 const SLIDE = { type: 'timing', duration: 260 } as const;
-
-/** Claims sideways drags only, so that a vertical one scrolls whatever holds the pager. */
-function panSideways(pan: CarouselPanGesture) {
-  pan.activeOffsetX([-10, 10]).failOffsetY([-10, 10]);
-  pan.config.touchAction = 'pan-y';
-}
+/** In points a second. A slower release is a drop, not a flick. */
+const FLICK_SPEED = 100;
 
 interface PagerProps<Page> {
   pages: Page[];
@@ -32,55 +29,62 @@ const SteadyCarousel = memo(Carousel) as typeof Carousel;
 
 export function Pager<Page>(props: PagerProps<Page>) {
   const { pages, keyOf, renderPage, index, onIndexChange, progress, width, height } = props;
-  const carousel = useRef<CarouselRef>(null);
   const firstIndex = useRef(index).current;
-  const nearest = useRef(index);
-  /** Set during a slide that the owner asked for, whose passing pages are not reported. */
-  const heading = useRef<number>(undefined);
+  const offset = useSharedValue(-firstIndex * width);
+  /** False while the owner leads, so that the pages which slide past are not reported. */
+  const fingerLeads = useSharedValue(true);
+  const known = useRef(index);
 
-  const onPass = useCallback(
+  const report = useCallback(
     (passed: number) => {
-      nearest.current = passed;
-      if (heading.current === passed) heading.current = undefined;
-      else if (heading.current === undefined) onIndexChange(passed);
+      known.current = passed;
+      onIndexChange(passed);
     },
     [onIndexChange],
   );
-  const last = pages.length - 1;
   useAnimatedReaction(
-    () => Math.max(0, Math.min(last, Math.round(progress.get()))),
+    () => (fingerLeads.get() ? Math.round(progress.get()) : undefined),
     (now, before) => {
-      if (before !== null && now !== before) scheduleOnRN(onPass, now);
+      if (now !== undefined && before !== null && now !== before) scheduleOnRN(report, now);
     },
   );
 
   useEffect(() => {
-    if (index === (heading.current ?? nearest.current)) return;
-    heading.current = index === nearest.current ? undefined : index;
-    carousel.current?.scrollTo({ index, animated: true });
-  }, [index]);
+    if (index === known.current) return;
+    known.current = index;
+    fingerLeads.set(false);
+    offset.set(withTiming(-index * width, SLIDE));
+  }, [index, width, offset, fingerLeads]);
 
-  const onSettle = useCallback(
-    (settled: number) => {
-      // A finger caught the slide and took it elsewhere.
-      if (heading.current === undefined) return;
-      heading.current = undefined;
-      onIndexChange(settled);
+  const configurePan = useCallback(
+    (pan: CarouselPanGesture) => {
+      // Sideways drags only, so that a vertical one scrolls whatever holds the pager.
+      pan.activeOffsetX([-10, 10]).failOffsetY([-10, 10]);
+      pan.config.touchAction = 'pan-y';
+      pan.onStart(() => {
+        'worklet';
+        fingerLeads.set(true);
+      });
+      pan.onEnd(({ velocityX }) => {
+        'worklet';
+        // The carousel would send a dropped page back, however far it had come.
+        if (Math.abs(velocityX) < FLICK_SPEED)
+          offset.set(withTiming(-Math.round(progress.get()) * width, SLIDE));
+      });
     },
-    [onIndexChange],
+    [fingerLeads, offset, progress, width],
   );
 
   return (
     <SteadyCarousel
-      ref={carousel}
       data={pages}
       keyExtractor={keyOf}
       renderItem={useCallback(({ item }: { item: Page }) => renderPage(item), [renderPage])}
       defaultIndex={firstIndex}
+      scrollOffsetValue={offset}
       progress={progress}
       animation={SLIDE}
-      onSnapToItem={onSettle}
-      onConfigurePanGesture={panSideways}
+      onConfigurePanGesture={configurePan}
       style={useMemo(() => ({ width, height }), [width, height])}
     />
   );

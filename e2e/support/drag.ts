@@ -18,6 +18,9 @@ export async function carry(
   const from = await centreOf(handle);
   await pointer.down(from);
   await expect(lifted(page)).toHaveCount(1);
+  // The gesture starts with the first small movement, as a hand makes it.
+  await nextFrames(page);
+  await pointer.move({ ...from, y: from.y + 2 * Math.sign(rows) });
   await glide(pointer, from, { y: rows * ROW_PITCH }, steps);
   await nextFrames(page);
 }

@@ -8,7 +8,7 @@ import { thud, tick } from '@Services/Device/haptics';
 import { moveItem } from '@Utils/lists';
 
 import { useScrollPadding } from '../Screen';
-import { useBrowserDrag } from './browserDrag';
+import { SCROLLER_STYLE, useBrowserDrag } from './browserDrag';
 import { ReorderRow } from './ReorderRow';
 import { type DragValues, useSlotUnderFinger } from './useSlotUnderFinger';
 
@@ -31,14 +31,16 @@ interface ReorderListProps<Item> {
 
 /** A scrolling screen whose rows are ordered by drag, screen reader or keyboard. */
 export function ReorderList<Item>(props: ReorderListProps<Item>) {
-  const { name, items, keyOf, titleOf, renderContent, renderControl, onReorder } = props;
+  const { name, keyOf, titleOf, renderContent, renderControl, onReorder } = props;
   const [values, setValues] = useState<DragValues>();
-  const [dragging, setDragging] = useState(false);
+  /** The order at pick-up. It stays until the row has settled, though a drop is saved at once. */
+  const [held, setHeld] = useState<Item[]>();
+  const items = held ?? props.items;
   const [cancellations, setCancellations] = useState(0);
 
   // The list has no way to abandon a drag, so it starts afresh.
   const cancel = useCallback(() => {
-    setDragging(false);
+    setHeld(undefined);
     setCancellations((count) => count + 1);
   }, []);
   useBrowserDrag(values, cancel);
@@ -51,12 +53,24 @@ export function ReorderList<Item>(props: ReorderListProps<Item>) {
     announce(`${titleOf(item)}, position ${to + 1} of ${items.length}`);
   }
 
-  function drop({ from, to }: { from: number; to: number }) {
+  function lift() {
+    setHeld(items);
+    thud();
+    // Only rows that the list counts as visible make room, and a new list may not have counted.
+    values?.viewableIndexMin.set(0);
+    values?.viewableIndexMax.set(items.length - 1);
+  }
+
+  function drop(from: number) {
     if (values?.panGestureState.get() === State.CANCELLED) return cancel();
-    setDragging(false);
+    thud();
+    move(from, values?.spacerIndexAnim.get() ?? from);
+  }
+
+  function settle({ from, to }: { from: number; to: number }) {
+    setHeld(undefined);
     // The list forgets its lifted row only when the order changes.
     if (from === to) values?.activeIndexAnim.set(-1);
-    move(from, to);
   }
 
   const renderItem = ({ item, drag, isActive }: RenderItemParams<Item>) => (
@@ -84,20 +98,17 @@ export function ReorderList<Item>(props: ReorderListProps<Item>) {
       ListHeaderComponent={props.header}
       ListFooterComponent={props.footer}
       // Until a row is lifted, the list's own scrolling must win the touch.
-      activationDistance={dragging ? 1 : 20}
+      activationDistance={held ? 1 : 20}
       animationConfig={DROP_SPRING}
       onAnimValInit={setValues}
-      onDragBegin={() => {
-        setDragging(true);
-        thud();
-      }}
+      onDragBegin={lift}
       onPlaceholderIndexChange={tick}
-      onRelease={thud}
-      onDragEnd={drop}
+      onRelease={drop}
+      onDragEnd={settle}
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       containerStyle={styles.fill}
-      style={styles.fill}
+      style={[styles.fill, SCROLLER_STYLE]}
       contentContainerStyle={useScrollPadding()}
     />
   );

@@ -4,6 +4,9 @@ import type { DragValues } from './useSlotUnderFinger';
 
 export const HANDLE_STYLE = { touchAction: 'none', cursor: 'grab', userSelect: 'none' };
 
+/** Otherwise a row that is measured while the list is scrolled is out by the scrolled distance. */
+export const SCROLLER_STYLE = { position: 'static', transform: 'none' };
+
 /** Keeps the browser from scrolling under a lifted row, and lets Escape put the row back. */
 export function useBrowserDrag(values: DragValues | undefined, cancel: () => void) {
   useEffect(() => {

@@ -22,7 +22,7 @@ export function BoardHeader({ refreshing, onRefresh }: BoardHeaderProps) {
   return (
     <Row wrap gap={2} style={styles.header}>
       <View style={styles.date}>
-        <Label variant="title" role="heading">
+        <Label variant="title" role="heading" maxFontSizeMultiplier={1.4}>
           {format(useNow(), 'EEE d MMMM')}
         </Label>
         <LastRefresh />
@@ -62,6 +62,12 @@ function LastRefresh() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexShrink: 0, paddingLeft: CARD_PADDING, paddingRight: 4, paddingVertical: 10 },
-  date: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  header: {
+    flexShrink: 0,
+    justifyContent: 'flex-end',
+    paddingLeft: CARD_PADDING,
+    paddingRight: 4,
+    paddingVertical: 10,
+  },
+  date: { flexGrow: 1, maxWidth: '100%' },
 });
