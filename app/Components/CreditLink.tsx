@@ -18,6 +18,13 @@ export const CreditLink = ({ credit }: { credit: Credit | undefined }) =>
 
 const styles = StyleSheet.create({
   // The target keeps its full height while the text takes one small line.
-  link: { justifyContent: 'center', marginVertical: -13, maxWidth: '100%' },
+  link: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    marginTop: -12,
+    marginBottom: -16,
+    paddingVertical: 15,
+    maxWidth: '100%',
+  },
   text: { fontSize: 11 },
 });

@@ -15,7 +15,7 @@ import { capitalise } from '@Utils/text';
 import { ageText, freshHeadlines, MAX_HEADLINES } from './rules';
 import { useNews } from './useNews';
 
-const LIST_HEIGHT = MAX_HEADLINES * 46;
+const LIST_HEIGHT = MAX_HEADLINES * 60;
 
 export function NewsCard() {
   const now = useNow();

@@ -41,7 +41,7 @@ export function HourStrip({ hours }: { hours: WeatherSnapshot['hourly'] }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { marginTop: 12, marginHorizontal: -CARD_PADDING },
+  strip: { marginTop: 12, marginBottom: 6, marginHorizontal: -CARD_PADDING },
   hours: { gap: 18, paddingHorizontal: CARD_PADDING },
   hour: { alignItems: 'center', gap: 2 },
 });

@@ -28,9 +28,8 @@ export function WeatherCard() {
   return (
     <CardFrame
       state={state}
-      height={72}
+      height={88}
       icon={shown ? skyIcon(shown, now) : undefined}
-      accessory={<CreditLink credit={shown?.credit} />}
       setup={
         <Prompt message="Allow location or set Home to see the weather">
           <PillButton
@@ -82,6 +81,7 @@ function Forecast({ weather, now }: { weather: WeatherSnapshot; now: number }) {
         <Label variant="strong">{advice}</Label>
       </Touchable>
       {stripOpen && <HourStrip hours={nextTwelveHours(weather, now)} />}
+      <CreditLink credit={weather.credit} />
     </>
   );
 }
@@ -89,5 +89,5 @@ function Forecast({ weather, now }: { weather: WeatherSnapshot; now: number }) {
 const styles = StyleSheet.create({
   summary: { gap: 2 },
   now: { flexGrow: 1 },
-  day: { maxWidth: '100%' },
+  day: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });
