@@ -1,7 +1,7 @@
 import { headlinesSchema } from '@morning-board/contract';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { gzipSync } from 'node:zlib';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 import { mayRedirect } from '../src/upstream/client';
 import { HOUR, MINUTE } from '../src/util/time';
@@ -79,6 +79,20 @@ test('an unchanged feed is not downloaded again, and is not stale', async (t) =>
   assert.deepEqual((await get(WORLD)).body, first.body);
   assert.equal(providers.lastCall('news').headers['if-none-match'], '"v1"');
 });
+
+for (const [encoding, compress] of Object.entries({ gzip: gzipSync, br: brotliCompressSync })) {
+  test(`a feed in ${encoding} is read, and so is a 304 that repeats the header`, async (t) => {
+    const clock = fakeClock(t);
+    const { providers, get } = await withFeeds(t, 1);
+    const headers = { 'content-encoding': encoding };
+    providers.set('news', { headers, body: compress(rss(item())) });
+    const first = await get(WORLD);
+    assert.deepEqual(titles(first), ['A story']);
+    providers.set('news', { status: 304, headers, body: '' });
+    clock.advance(14 * MINUTE);
+    assert.deepEqual((await get(WORLD)).body, first.body);
+  });
+}
 
 test('an item more than an hour ahead waits until its time', async (t) => {
   const clock = fakeClock(t, '2026-07-06T07:00Z');

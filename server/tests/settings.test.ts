@@ -83,6 +83,7 @@ test('a bad sources file is refused with the entry and the field', (t) => {
     [[SOURCE, SOURCE], /entry 2: id repeats/],
     [[{ ...SOURCE, url: 'http://news.example/rss' }], /entry 1: url must be an https address/],
     [[{ ...SOURCE, name: undefined }], /entry 1: name/],
+    [[{ ...SOURCE, name: 'Two\nlines' }], /entry 1: name must be one line/],
     [{ sources: [SOURCE] }, /must hold a JSON array/],
   ]) {
     assert.throws(() => sourcesIn(t, JSON.stringify(sources)), complaint);

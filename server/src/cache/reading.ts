@@ -20,12 +20,10 @@ export function isCurrent({ checkedAt, dueAt }: Reading<unknown>) {
   return now < dueAt && now > checkedAt - CLOCK_SKEW_MS;
 }
 
-export const problemOf = ({ failure }: Reading<unknown>) =>
-  new Problem(failure?.status ?? 504, failure?.message ?? 'The provider did not answer in time.');
-
-export function valueOf<Value>(reading: Reading<Value>) {
-  if (!reading.good) throw problemOf(reading);
-  return reading.good.value;
+/** The last good value; with none, it throws the provider's failure. */
+export function valueOf<Value>({ good, failure }: Reading<Value>) {
+  if (good) return good.value;
+  throw new Problem(failure?.status ?? 504, failure?.message ?? 'The provider is slow to answer.');
 }
 
 /** The fields that tell a client how old a value is. */

@@ -3,7 +3,11 @@ import * as z from 'zod';
 
 import { isPrivateInTransit } from '../util/addresses';
 
-const text = z.string('must be text').trim().min(1, 'must not be empty');
+const text = z
+  .string('must be text')
+  .trim()
+  .min(1, 'must not be empty')
+  .regex(/^\P{Cc}*$/u, 'must be one line, with no control characters');
 /** Requests list these between commas, in any case. */
 const identifier = text.toLowerCase().regex(/^[^,]*$/, 'must not hold a comma');
 

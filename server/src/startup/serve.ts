@@ -10,16 +10,24 @@ import { keepHeapSmall, warmUp } from './tuning';
 
 /** Longer than any provider call, and shorter than the 10 s after which Docker kills. */
 const DRAIN_MS = 8 * SECOND;
-const IDLE_SWEEP_MS = 50;
+const DRAIN_CHECK_MS = 50;
 
 /** Stops listening, finishes the requests under way and exits. A second signal exits at once. */
 function drainOnSignal(app: FastifyInstance) {
+  let underWay = 0;
+  app.server.on('request', (_request, response) => {
+    underWay += 1;
+    response.on('close', () => (underWay -= 1));
+  });
+
   const signals = ['SIGTERM', 'SIGINT'] as const;
   const drain = () => {
     for (const signal of signals) process.off(signal, drain);
-    // A kept-alive connection would otherwise hold the server open after its last reply.
-    setInterval(() => app.server.closeIdleConnections(), IDLE_SWEEP_MS);
-    setTimeout(() => app.server.closeAllConnections(), DRAIN_MS);
+    const giveUpAt = performance.now() + DRAIN_MS;
+    // Browsers keep connections open, used or not, and each would hold the server up.
+    setInterval(() => {
+      if (underWay === 0 || performance.now() > giveUpAt) app.server.closeAllConnections();
+    }, DRAIN_CHECK_MS);
     void app.close().then(() => process.exit());
   };
   for (const signal of signals) process.on(signal, drain);

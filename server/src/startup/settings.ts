@@ -111,7 +111,10 @@ function readNewsSources(path?: string) {
   const { data, error } = sourcesSchema.safeParse(
     json === undefined
       ? publishers
-      : attempt('NEWS_SOURCES_FILE must hold valid JSON.', (): unknown => JSON.parse(json)),
+      : attempt(
+          'NEWS_SOURCES_FILE must hold valid JSON, with no comments or trailing commas.',
+          (): unknown => JSON.parse(json),
+        ),
   );
   if (data) return data;
   const complaints = error.issues.map(({ path: [index, ...field], message }) => {

@@ -14,7 +14,7 @@ const MAX_BODY_BYTES = 5 * 1024 * 1024;
 const MAX_REDIRECTS = 5;
 const REDIRECTS = new Set([301, 302, 303, 307, 308]);
 
-export interface UpstreamOptions {
+interface UpstreamOptions {
   /** Starts the sentence in error replies and logs: "Open-Meteo did not answer in time." */
   name: string;
   rate: Rate;

@@ -1,12 +1,15 @@
 // Node's own client, not fetch: fetch loads slowly on first use and doubles memory under load.
 import { request as overHttp, type IncomingMessage, type RequestOptions } from 'node:http';
 import { request as overHttps } from 'node:https';
+import { setDefaultAutoSelectFamilyAttemptTimeout } from 'node:net';
 import { pipeline } from 'node:stream';
 import { createBrotliDecompress, createUnzip } from 'node:zlib';
 
+// Node gives each of a host's addresses 250 ms, too little for a provider on another continent.
+setDefaultAutoSelectFamilyAttemptTimeout(1000);
+
 const DECODERS = new Map([
   ['gzip', createUnzip],
-  ['deflate', createUnzip],
   ['br', createBrotliDecompress],
 ]);
 
@@ -20,7 +23,9 @@ export const send = (url: URL, options: RequestOptions, body?: string) =>
 
 /** The decoded body, or nothing as soon as it passes `maxBytes`. */
 export async function readBody(response: IncomingMessage, maxBytes: number) {
-  const decoder = DECODERS.get(response.headers['content-encoding']?.toLowerCase() ?? '');
+  // A 304 can name the encoding of the body that it does not have.
+  const encoding = response.statusCode === 304 ? '' : response.headers['content-encoding'];
+  const decoder = DECODERS.get(encoding?.toLowerCase() ?? '');
   // A failure on either side surfaces in the loop below.
   const stream = decoder ? pipeline(response, decoder(), () => undefined) : response;
   const chunks: Buffer[] = [];
