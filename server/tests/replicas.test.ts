@@ -3,7 +3,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
-import { setTimeout as sleep } from 'node:timers/promises';
 
 import { startProviders } from '../support/providers';
 import { folderWith, startProcess } from './harness';
@@ -87,11 +86,16 @@ test('two replicas', async (t) => {
     assert.equal((await a.send('DELETE', '/push/devices/any')).status, 503);
   });
 
-  await t.test('share again when Redis is back', { timeout: 30_000 }, async (t) => {
+  await t.test('share again when Redis is back', async (t) => {
     await startRedis(t, port);
-    while (!replicas.every(({ output }) => output().endsWith('Redis is back.\n'))) await sleep(50);
-    await bothServe('SUGAR');
-    assert.equal(providers.calls('quotes:SUGAR'), 1);
+    // Reconnecting takes a moment, during which each replica still asks for itself.
+    let calls;
+    for (let lat = 0; calls !== 1 && lat < 90; lat += 1) {
+      const before = providers.calls();
+      for (const { get } of replicas) await get(`/weather?lat=${lat}&lon=0`);
+      calls = providers.calls() - before;
+    }
+    assert.equal(calls, 1);
   });
 });
 
