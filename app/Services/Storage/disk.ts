@@ -1,12 +1,14 @@
-import { createMMKV, deleteMMKV } from 'react-native-mmkv';
+import { createMMKV } from 'react-native-mmkv';
 import * as z from 'zod/mini';
 
 const STORE_ID = 'morning-board';
 const FORMAT_VERSION = 1;
+/** More than a memory page on any phone. */
+const FILLER_LENGTH = 65_536;
 
 const entrySchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
 
-let store = createMMKV({ id: STORE_ID });
+const store = createMMKV({ id: STORE_ID });
 
 /** Undefined when the entry is missing or damaged. */
 export function readEntry(key: string): unknown {
@@ -29,8 +31,13 @@ export function writeEntry(key: string, data: unknown): boolean {
   }
 }
 
-/** Deletes the file itself, because cleared values stay readable in it. */
+/**
+ * Clearing cuts the file back to its first page, which stays readable until it is overwritten.
+ * `deleteMMKV` would crash the app on its next return to the foreground:
+ * https://github.com/margelo/react-native-mmkv/issues/1082
+ */
 export function eraseDisk() {
-  deleteMMKV(STORE_ID);
-  store = createMMKV({ id: STORE_ID });
+  store.clearAll();
+  writeEntry('filler', ' '.repeat(FILLER_LENGTH));
+  store.clearAll();
 }
