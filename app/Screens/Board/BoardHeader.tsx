@@ -6,6 +6,7 @@ import { IconButton } from '@Components/Buttons';
 import { Label } from '@Components/Label';
 import { Row } from '@Components/Row';
 import { CARD_PADDING } from '@Constants/metrics';
+import { useAfterFirstPaint } from '@Hooks/useAfterFirstPaint';
 import { useMomentText } from '@Hooks/useMomentText';
 import { useNow } from '@Hooks/useNow';
 import { lastRefreshedAt, onModuleChange } from '@Services/Engine/refresh';
@@ -52,11 +53,11 @@ export function BoardHeader({ refreshing, onRefresh }: BoardHeaderProps) {
 function LastRefresh() {
   const refreshedAt = useSyncExternalStore(onModuleChange, lastRefreshedAt);
   const momentText = useMomentText();
+  // The cards report their saved times only once they are on screen.
+  const withoutTime = useAfterFirstPaint() ? 'Not refreshed yet' : ' ';
   return (
     <Label variant="caption" tone="muted">
-      {refreshedAt === undefined
-        ? 'Not refreshed yet'
-        : `Last refreshed ${momentText(refreshedAt)}`}
+      {refreshedAt === undefined ? withoutTime : `Last refreshed ${momentText(refreshedAt)}`}
     </Label>
   );
 }

@@ -23,7 +23,8 @@ export function moduleQuery<Payload>(source: ModuleSource<Payload>, dataSource: 
     initialData: () => readCache(source),
     // The disk is the cache; memory holds only what is on the board.
     gcTime: 0,
-    staleTime: ({ state }) => (isDue(source, state, Date.now()) ? 0 : Infinity),
+    // Zero would count data as fresh after the clock was set back.
+    staleTime: ({ state }) => (isDue(source, state, Date.now()) ? -Infinity : Infinity),
     async queryFn({ signal }) {
       const previous = queryClient.getQueryData<Loaded<Payload>>(queryKey);
       const payload = await withDeadline(source.load(signal, previous), CALL_TIMEOUT);
