@@ -17,17 +17,32 @@ export const devicePoint = savedValue(
   (stored) => pointSchema.safeParse(stored).data,
 );
 
-async function locate(signal: AbortSignal): Promise<null> {
-  const report = (point: Point | undefined) => {
-    if (!signal.aborted) devicePoint.set(point && coarsen(point));
-    return null;
-  };
-  if (!(await locationPermission.check()).granted) return report(undefined);
+function report(point: Point | undefined, signal: AbortSignal) {
+  if (!signal.aborted) devicePoint.set(point && coarsen(point));
+}
 
+/** Reports what the device can tell at once, and whether a new fix is worth waiting for. */
+async function readLastKnown(signal: AbortSignal) {
+  if (!(await locationPermission.check()).granted) {
+    report(undefined, signal);
+    return { wantsFix: false };
+  }
   const known = await lastKnownFix().catch(() => null);
-  if (known) report(known.point);
-  if (signal.aborted || (known && Date.now() - known.takenAt < RECENT_FIX)) return null;
-  return report(await currentPoint('town').catch(() => known?.point));
+  if (known) report(known.point, signal);
+  return { point: known?.point, wantsFix: !known || Date.now() - known.takenAt >= RECENT_FIX };
+}
+
+let latestReading: Promise<unknown> = Promise.resolve();
+
+/** Settles once the saved point has been checked against the permission and the last known fix. */
+export const devicePointChecked = () => latestReading.catch(() => undefined);
+
+async function locate(signal: AbortSignal): Promise<null> {
+  const reading = readLastKnown(signal);
+  latestReading = reading;
+  const { point, wantsFix } = await reading;
+  if (wantsFix && !signal.aborted) report(await currentPoint('town').catch(() => point), signal);
+  return null;
 }
 
 export const locationSource: ModuleSource<null> = { slot: 'location', inputs: '', load: locate };

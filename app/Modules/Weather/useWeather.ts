@@ -6,9 +6,9 @@ import { useModuleState } from '@Hooks/useModuleState';
 import { getFromBackend, nullIfNotFound } from '@Services/Backend/client';
 import { usePlace } from '@Services/Saved/places';
 import type { ModuleState } from '@Types/moduleState';
-import { coarsen, metresBetween, pointText } from '@Utils/geo';
+import { coarsen, metresBetween, type Point, pointText } from '@Utils/geo';
 
-import { devicePoint, locationSource } from './devicePoint';
+import { devicePoint, devicePointChecked, locationSource } from './devicePoint';
 
 /** A forecast from this near is worth showing, as stale, until the exact one arrives. */
 const SAME_WEATHER_METRES = 50_000;
@@ -19,16 +19,20 @@ const payloadSchema = z.nullable(weatherSchema);
 export function useWeather(): ModuleState<WeatherSnapshot | null> {
   const locating = useModuleState(locationSource).status === 'loading';
   const home = usePlace('home');
-  const point = devicePoint.use() ?? (home && coarsen(home));
+  const pointFor = (device: Point | undefined) => device ?? (home && coarsen(home));
+  const point = pointFor(devicePoint.use());
 
   const state = useModuleState<WeatherSnapshot | null>({
     slot: 'weather',
     inputs: point ? pointText(point) : null,
-    load: (signal) =>
-      getFromBackend('/weather', weatherSchema, {
-        params: { lat: point?.latitude, lon: point?.longitude },
-        signal,
-      }).catch(nullIfNotFound),
+    async load(signal) {
+      await devicePointChecked();
+      const checked = pointFor(devicePoint.get());
+      // The new point gets a load of its own, and the old one must not leave the phone.
+      if (!point || !checked || pointText(checked) !== pointText(point)) throw new Error('Moved');
+      const params = { lat: point.latitude, lon: point.longitude };
+      return getFromBackend('/weather', weatherSchema, { params, signal }).catch(nullIfNotFound);
+    },
     remote: {
       schema: payloadSchema,
       minInterval: 15 * MINUTE,
