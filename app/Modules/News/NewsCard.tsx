@@ -5,7 +5,6 @@ import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
 import { Label } from '@Components/Label';
 import { Prompt } from '@Components/Prompt';
-import { Skeleton } from '@Components/Skeleton';
 import { Touchable } from '@Components/Touchable';
 import { useNow } from '@Hooks/useNow';
 import { openPage } from '@Services/Device/browser';
@@ -21,7 +20,7 @@ export function NewsCard() {
   const now = useNow();
   return (
     <CardFrame state={useNews()} height={LIST_HEIGHT}>
-      {({ headlines, awaitingRest }) => {
+      {({ headlines }) => {
         const fresh = freshHeadlines(headlines, now);
         if (fresh.length > 0) {
           return fresh.map((headline) => (
@@ -37,7 +36,6 @@ export function NewsCard() {
             />
           ));
         }
-        if (awaitingRest) return <Skeleton height={LIST_HEIGHT} />;
         return (
           <Prompt message="No fresh headlines from your sources">
             <PillButton kind="quiet" title="Choose sources" onPress={() => goTo('NewsSources')} />

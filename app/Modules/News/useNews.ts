@@ -4,9 +4,15 @@ import * as z from 'zod/mini';
 import { MINUTE, SECOND } from '@Constants/durations';
 import { useModuleState } from '@Hooks/useModuleState';
 import { callBackend, readReply } from '@Services/Backend/client';
+import { explainFailure } from '@Services/Backend/failure';
+import { useOnline } from '@Services/Device/presence';
 import { newsPreference } from '@Services/Saved/newsPreference';
+import { validItems } from '@Services/Storage/savedValue';
+import type { ModuleState } from '@Types/moduleState';
 
 import { freshHeadlines } from './rules';
+
+const listSchema = z.array(z.unknown());
 
 const payloadSchema = z.object({
   headlines: headlinesSchema,
@@ -16,19 +22,20 @@ const payloadSchema = z.object({
 });
 type News = z.infer<typeof payloadSchema>;
 
-export function useNews() {
+export function useNews(): ModuleState<News> {
+  const online = useOnline();
   const { categories, sourceIds } = newsPreference.use();
   const params = {
     categories: [...categories].sort().join(),
     sources: [...sourceIds].sort().join() || undefined,
   };
 
-  return useModuleState<News>({
+  const state = useModuleState<News>({
     slot: 'news',
     inputs: JSON.stringify(params),
     async load(signal, previous) {
       const response = await callBackend({ url: '/news', params, signal });
-      const headlines = readReply(headlinesSchema, response);
+      const headlines = validItems(headlinesSchema.def.element, readReply(listSchema, response));
       const partial = response.headers[PARTIAL_HEADER] !== undefined;
       // The slow feed's last headlines hold their places until it answers.
       const kept = partial ? (previous?.payload.headlines ?? []) : [];
@@ -45,4 +52,12 @@ export function useNews() {
       followUpIn: ({ awaitingRest }) => (awaitingRest ? 5 * SECOND : undefined),
     },
   });
+
+  if (!('payload' in state) || !state.payload.awaitingRest) return state;
+  if (state.payload.headlines.length > 0) return state;
+  // Only the slow feed can tell whether there is any news.
+  const { retry } = state;
+  return online && !retry
+    ? { status: 'loading' }
+    : { status: 'error', ...explainFailure(null), retry };
 }
