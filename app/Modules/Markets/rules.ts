@@ -25,6 +25,12 @@ export function sessionOf({ marketState, opensAt, closesAt }: Quote, now: number
   return { open: false, until: opensAt };
 }
 
+/** A reply need not name the previous close, since its change implies it. */
+export const withPreviousClose = (entry: QuoteEntry): QuoteEntry =>
+  isQuote(entry) && typeof entry.change === 'number'
+    ? { previousClose: entry.price - entry.change, ...entry }
+    : entry;
+
 /** Where the provider failed, the quote that the app already has stays, marked stale. */
 export function keepLastQuotes(entries: QuoteEntry[], previous: Loaded<QuoteEntry[]> | undefined) {
   return entries.map((entry): QuoteEntry => {

@@ -6,7 +6,7 @@ import { BackendError, getFromBackend } from '@Services/Backend/client';
 import { useOnline } from '@Services/Device/presence';
 import { watchlist } from '@Services/Saved/watchlist';
 
-import { isQuote, keepLastQuotes, stateOfSymbol } from './rules';
+import { isQuote, keepLastQuotes, stateOfSymbol, withPreviousClose } from './rules';
 
 function staleSince(entries: QuoteEntry[]) {
   const quotes = entries.filter(isQuote);
@@ -26,7 +26,7 @@ export function useQuotes() {
       const params = { symbols: symbols.join() };
       const entries = await getFromBackend('/quotes', quotesSchema, { params, signal });
       if (entries.every((entry) => 'unavailable' in entry)) throw new BackendError('unreachable');
-      return keepLastQuotes(entries, previous);
+      return keepLastQuotes(entries.map(withPreviousClose), previous);
     },
     remote: {
       schema: quotesSchema,
