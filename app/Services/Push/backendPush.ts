@@ -44,8 +44,9 @@ export function createBackendPush(delivery: PushService): PushService {
 
     schedule(time) {
       const asOf = unregistrations;
-      inBackground(() => putSchedule(time, () => asOf === unregistrations));
-      return delivery.schedule(time);
+      const scheduled = delivery.schedule(time);
+      inBackground(() => scheduled.then(() => putSchedule(time, () => asOf === unregistrations)));
+      return scheduled;
     },
 
     cancel() {

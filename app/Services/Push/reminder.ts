@@ -2,7 +2,7 @@ import { deviceAlerts } from '@Services/Device/alerts';
 import { onForeground } from '@Services/Device/presence';
 import { goTo } from '@Services/navigator';
 import { notify } from '@Services/notices';
-import { changePreferences, preferences } from '@Services/Saved/preferences';
+import { changePreferences, type Preferences, preferences } from '@Services/Saved/preferences';
 import { closeSheet } from '@Services/sheets';
 
 import { createBackendPush, currentTimeZone } from './backendPush';
@@ -12,13 +12,15 @@ import { removeAbandoned } from './registration';
 /** Undefined in a browser. */
 export const pushService = deviceAlerts && createBackendPush(createLocalPush(deviceAlerts));
 
-/** Makes the phone's schedule match the preferences. The switch never claims more than is set. */
-async function applyReminder() {
+/** Makes the phone's schedule match the preferences, and takes back a change that it refuses. */
+async function applyReminder(change: Partial<Preferences> = {}) {
+  const before = preferences.get();
+  changePreferences(change);
   const { reminderOn, reminderTime } = preferences.get();
   try {
     await (reminderOn ? pushService?.schedule(reminderTime) : pushService?.cancel());
   } catch {
-    changePreferences({ reminderOn: !reminderOn });
+    changePreferences({ reminderOn: before.reminderOn, reminderTime: before.reminderTime });
     notify('Could not change the reminder. Try again.');
   }
 }
@@ -26,14 +28,13 @@ async function applyReminder() {
 /** False when notifications are refused, which leaves the reminder off. */
 export async function switchReminder(on: boolean): Promise<boolean> {
   if (on && !(await pushService?.register())) return false;
-  changePreferences({ reminderOn: on });
-  await applyReminder();
+  await applyReminder({ reminderOn: on });
   return true;
 }
 
 export async function setReminderTime(reminderTime: string) {
-  changePreferences({ reminderTime });
-  if (preferences.get().reminderOn) await applyReminder();
+  if (preferences.get().reminderOn) await applyReminder({ reminderTime });
+  else changePreferences({ reminderTime });
 }
 
 /** Renews the reminder at launch and after travel, and retries an unfinished unregistration. */
