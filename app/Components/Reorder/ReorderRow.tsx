@@ -45,7 +45,13 @@ export function ReorderRow(props: ReorderRowProps) {
         >
           <Icon name="reorder-three" size={24} tone="muted" />
         </View>
-        <Pressable tabIndex={-1} delayLongPress={300} onLongPress={onLift} style={styles.content}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          delayLongPress={300}
+          onLongPress={onLift}
+          style={styles.content}
+        >
           {props.children}
         </Pressable>
         {props.control}
