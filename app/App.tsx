@@ -35,7 +35,13 @@ export function App() {
         <QueryClientProvider client={queryClient}>
           <Themed>
             <ThemedStatusBar />
-            <View aria-hidden={covered} {...{ inert: covered }} style={styles.screens}>
+            {/* Left collapsable, it would re-parent the native screens whenever a sheet opens. */}
+            <View
+              collapsable={false}
+              aria-hidden={covered}
+              {...{ inert: covered }}
+              style={styles.screens}
+            >
               <AppStack />
             </View>
             <Backstage />
