@@ -25,7 +25,7 @@ import {
 } from './support/app';
 import { after, backend, callCounts, callsTo, hang } from './support/backend';
 import { HOME, MODULE_IDS } from './support/data';
-import { drag, marketsPosition, swipe } from './support/gestures';
+import { drag, layOutSheet, marketsPosition, swipe } from './support/gestures';
 import { phone, recorded, saved } from './support/phone';
 
 const rowOrder = () => idsAfter('module-row-');
@@ -150,6 +150,18 @@ describe("a card's menu", () => {
     expect(texts()).toEqual(['Commute', 'Move down', 'Hide', 'Places']);
     await tap('Places');
     expect(texts()).toContain(HOME.addressText);
+  });
+
+  test.each([
+    ['its handle', () => tap('Close sheet')],
+    ['the back button', () => perform([...phone.backListeners].at(-1))],
+  ])('is closed by %s', async (_name, close) => {
+    await openBoard({ modules: ['news'] });
+    await chooseAction('News', 'Move or hide', 'card-news');
+    await layOutSheet();
+    await close();
+    await wait(SECOND);
+    expect(cardOrder()).toEqual(['news']);
   });
 
   test('hides the card, with Undo', async () => {

@@ -23,10 +23,8 @@ import {
   wait,
 } from './support/app';
 import { after, backend, callCounts, callsTo, hang, reply } from './support/backend';
-import { ago, forecast, headline, MODULE_IDS, pastTrips } from './support/data';
+import { ago, forecast, headline, MODULE_IDS, pastTrips, REMOTE_MODULES } from './support/data';
 import { phone, recorded, save } from './support/phone';
-
-const REMOTE_MODULES = ['weather', 'commute', 'news', 'markets'];
 
 const loadingCards = () =>
   cardOrder().filter((module) =>

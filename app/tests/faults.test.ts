@@ -29,10 +29,18 @@ import {
   htmlPage,
   reply,
 } from './support/backend';
-import { at, calendarEvent, forecast, headline, HOME, MODULE_IDS, WORK } from './support/data';
+import {
+  at,
+  calendarEvent,
+  forecast,
+  headline,
+  HOME,
+  MODULE_IDS,
+  REMOTE_MODULES,
+  WORK,
+} from './support/data';
 import { phone, save, saved } from './support/phone';
 
-const REMOTE_MODULES = ['weather', 'commute', 'news', 'markets'];
 const CACHED_TEXTS = expect.arrayContaining(['7°', '28 min', 'Bridge reopens', '102.00']);
 
 describe('a failing backend', () => {

@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { HOUR, MINUTE, SECOND } from '@Constants/durations';
+import { THEMES } from '@Constants/palette';
 
 import {
   backToBoard,
@@ -17,7 +18,7 @@ import {
   wait,
 } from './support/app';
 import { after, backend, callCounts, callsTo, eachSymbol, reply } from './support/backend';
-import { ago, at, quote } from './support/data';
+import { ago, at, MODULE_IDS, quote } from './support/data';
 import { pageSentence } from './support/gestures';
 import { phone, saved, setClock } from './support/phone';
 
@@ -32,6 +33,7 @@ describe('a page', () => {
     quoteAll({ price: 5432.1, change: -12.3, changePct: -0.2259, unit: 'pts' });
     await openMarkets();
     expect(page()).toEqual(['S&P 500 at 06:59', '5,432.10', 'pts', '▼ −12.30 (−0.23%)']);
+    expect(screen.getByText(/^▼/)).toHaveStyle({ color: THEMES.light.colors.down });
     expect(pageSentence()).toBe('S&P 500, 5,432.10 pts, down 12.30, −0.23%, at 06:59. 1 of 3.');
   });
 
@@ -46,10 +48,12 @@ describe('a page', () => {
     expect(page('GOLD')).toContain('Gold futures at 06:59');
   });
 
-  test('measures the change from the previous close, not from the first point', async () => {
+  test('sets the change and the sparkline against the previous close', async () => {
     quoteAll({ previousClose: 100, spark: [101, 80, 102] });
     await openMarkets();
     expect(page()).toContain('▲ +2.00 (+2.00%)');
+    const [sparkline] = screen.getByTestId('markets-page-SPX').findAll(({ props }) => props.values);
+    expect(sparkline.props).toMatchObject({ values: [101, 80, 102], baseline: 100 });
   });
 
   test('without a baseline shows a price and no change', async () => {
@@ -187,16 +191,17 @@ describe('polling', () => {
         .getByTestId(`card-${module}`)
         .findAll(() => true)
         .map(({ props }) => props);
-    const modules = ['weather', 'commute', 'news', 'markets', 'calendar'];
     await openBoard();
     await wait(45 * SECOND);
-    const before = modules.map((module) => new Set(propsIn(module)));
+    const before = MODULE_IDS.map((module) => new Set(propsIn(module)));
 
     quoteAll({ price: 103 });
     await wait(20 * SECOND);
     expect(page()).toContain('103.00');
     expect(
-      modules.filter((module, index) => propsIn(module).some((props) => !before[index].has(props))),
+      MODULE_IDS.filter((module, index) =>
+        propsIn(module).some((props) => !before[index].has(props)),
+      ),
     ).toEqual(['markets']);
   });
 });

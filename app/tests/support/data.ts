@@ -1,6 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@Constants/durations';
 
-export const MODULE_IDS = ['weather', 'commute', 'news', 'markets', 'calendar'];
+export const REMOTE_MODULES = ['weather', 'commute', 'news', 'markets'];
+export const MODULE_IDS = [...REMOTE_MODULES, 'calendar'];
 
 export const iso = (time) => new Date(time).toISOString();
 export const ago = (ms) => iso(Date.now() - ms);

@@ -20,6 +20,21 @@ export function layOutPager() {
   return perform(() => layOut(pages, width, height));
 }
 
+/** The sheet moves only once it knows its sizes. */
+export async function layOutSheet() {
+  const sheet = screen.root.find(({ type, props }) => type === 'View' && props.role === 'dialog');
+  const [container, ...parts] = sheet.findAll(
+    ({ type, props }) => typeof type === 'string' && props.onLayout,
+  );
+  const scroller = sheet.find(({ type }) => type === 'RCTScrollView');
+  await perform(() => {
+    layOut(container, 390, 844);
+    parts.forEach((part) => layOut(part, 390, 44));
+    fireEvent(scroller, 'contentSizeChange', 390, 300);
+  });
+  await wait(500);
+}
+
 export async function swipe(direction) {
   await layOutPager();
   const sign = direction === 'left' ? -1 : 1;
