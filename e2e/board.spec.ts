@@ -1,3 +1,5 @@
+import { createServer } from 'node:http';
+
 import { startServer } from '../server/support/server';
 import { button, expect, openSettings, test } from './support/fixtures';
 import { openSavedBoard } from './support/savedBoard';
@@ -122,4 +124,30 @@ test('when the backend dies mid-refresh the cards go stale, and recover with it'
   await button(page, 'Refresh').tap();
   await expectStale(page, false);
   await restarted.stop('SIGKILL');
+});
+
+test('the board opens with no network', async ({ page, server, context }) => {
+  await openSavedBoard(page, server.url);
+  await expectCards(page);
+  await page.waitForLoadState('networkidle');
+  await page.goto('about:blank');
+  await context.setOffline(true);
+  await page.goto(server.url);
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  await expectCards(page);
+  await expectStale(page, true);
+});
+
+test("a page from the browser's cache gives way to a new release", async ({ page, server }) => {
+  await openSavedBoard(page, server.url);
+  await page.waitForLoadState('networkidle');
+  await page.goto('about:blank');
+  await server.stop('SIGKILL');
+  const release = createServer((_request, response) =>
+    response.setHeader('content-type', 'text/html').end('<h1>New release</h1>'),
+  ).listen(server.port, '127.0.0.1');
+
+  await page.goto(server.url, { waitUntil: 'commit' });
+  await expect(page.getByRole('heading', { name: 'New release' })).toBeVisible();
+  release.close();
 });

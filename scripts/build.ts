@@ -44,7 +44,13 @@ const run = (command: string, folder: string) =>
     cwd: join(ROOT, folder),
     // Standard output belongs to `npm pack`, which prints the archive's name there.
     stdio: ['ignore', process.stderr, process.stderr],
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // Plain exports are smaller and quicker to set up.
+      EXPO_UNSTABLE_LIVE_BINDINGS: '0',
+    },
   });
 
 function preloadFonts() {

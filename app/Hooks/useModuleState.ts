@@ -7,6 +7,7 @@ import { useOnline, usePresence } from '@Services/Device/presence';
 import { freshFor, isStale, nextLoadIn, updatedAt } from '@Services/Engine/freshness';
 import { moduleQuery } from '@Services/Engine/moduleQuery';
 import type { ModuleSource } from '@Services/Engine/moduleSource';
+import { queryClient } from '@Services/Engine/queryClient';
 import type { ModuleState } from '@Types/moduleState';
 
 import { useNow } from './useNow';
@@ -28,9 +29,15 @@ export function useModuleState<Payload>(source: ModuleSource<Payload>): ModuleSt
   const reachable = useOnline() || !source.remote;
   const inFront = usePresence(({ foreground, boardShown }) => foreground && boardShown);
 
+  const query = moduleQuery(source, useDataSource());
+  const enabled = reachable && source.inputs !== null;
+  // The call goes out while the rest of the first frame is still being drawn.
+  if (enabled && source.remote && !queryClient.getQueryState(query.queryKey))
+    void queryClient.prefetchQuery(query);
+
   const { data, error, refetch } = useQuery({
-    ...moduleQuery(source, useDataSource()),
-    enabled: reachable && source.inputs !== null,
+    ...query,
+    enabled,
     refetchInterval: ({ state }) =>
       inFront && state.fetchStatus === 'idle' && nextLoadIn(source, state, Date.now()),
   });

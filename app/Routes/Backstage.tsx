@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { fetchDeferredParts } from '@Components/deferred';
 import { useAfterFirstPaint } from '@Hooks/useAfterFirstPaint';
 import { useHealth } from '@Hooks/useHealth';
+import { checkForUpgrade } from '@Services/Device/upgrade';
 import { tendReminder } from '@Services/Push/reminder';
 
 import { later } from './later';
@@ -17,7 +18,10 @@ function Chores() {
   // Its reply tells a demo from a live backend, even when every card is fresh.
   useHealth();
   useEffect(tendReminder, []);
-  useEffect(() => void fetchDeferredParts(), []);
+  useEffect(() => {
+    void fetchDeferredParts();
+    checkForUpgrade();
+  }, []);
   return (
     <>
       <SheetHost />

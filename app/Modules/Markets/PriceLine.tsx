@@ -9,12 +9,15 @@ import { Figure, RollingPrice } from './RollingPrice';
 interface PriceLineProps {
   text: string;
   unit?: string;
+  /** Digits roll only where they can be seen. */
+  isInView?: () => boolean;
 }
 
 /** Plain text at rest, because a rolling digit is ten texts. */
-export function PriceLine({ text, unit }: PriceLineProps) {
+export function PriceLine({ text, unit, isInView }: PriceLineProps) {
   const [settled, setSettled] = useState(text);
   const settle = useCallback(() => setSettled(text), [text]);
+  if (settled !== text && isInView?.() === false) settle();
 
   return (
     <Row wrap gap={4} style={styles.line}>

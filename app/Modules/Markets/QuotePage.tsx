@@ -30,6 +30,7 @@ export interface QuotePageProps {
   onOpen: (asset: WatchedAsset) => void;
   onTurn: (index: number) => void;
   onHeight?: (asset: WatchedAsset, height: number) => void;
+  isInView?: () => boolean;
 }
 
 function spokenState(
@@ -51,7 +52,7 @@ function spokenState(
     .join(', ');
 }
 
-export function QuotePage({ asset, onOpen, onTurn, onHeight }: QuotePageProps) {
+export function QuotePage({ asset, onOpen, onTurn, onHeight, isInView }: QuotePageProps) {
   const { assets, stateOf } = useQuotes();
   const state = stateOf(asset.symbol);
   const quote = 'payload' in state ? state.payload : null;
@@ -93,7 +94,11 @@ export function QuotePage({ asset, onOpen, onTurn, onHeight }: QuotePageProps) {
             {() =>
               quote ? (
                 <>
-                  <PriceLine text={priceText(quote.price, asset.kind)} unit={quote.unit} />
+                  <PriceLine
+                    text={priceText(quote.price, asset.kind)}
+                    unit={quote.unit}
+                    isInView={isInView}
+                  />
                   <ChangeLine change={quote} kind={asset.kind} />
                 </>
               ) : (

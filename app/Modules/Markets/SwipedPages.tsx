@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
@@ -33,6 +33,9 @@ function useTallestPage() {
 export function SwipedPages({ assets, index, showPage, onOpen, onTurn }: SwipedPagesProps) {
   const progress = useSharedValue(index);
   const { height, onHeight } = useTallestPage();
+  // In a ref, so that turning a page renders none of them again.
+  const shown = useRef(index);
+  useEffect(() => void (shown.current = index), [index]);
 
   const openIfAtRest = useCallback(
     (asset: WatchedAsset) => {
@@ -43,7 +46,13 @@ export function SwipedPages({ assets, index, showPage, onOpen, onTurn }: SwipedP
   );
   const renderPage = useCallback(
     (asset: WatchedAsset) => (
-      <QuotePage asset={asset} onOpen={openIfAtRest} onTurn={onTurn} onHeight={onHeight} />
+      <QuotePage
+        asset={asset}
+        onOpen={openIfAtRest}
+        onTurn={onTurn}
+        onHeight={onHeight}
+        isInView={() => shown.current === asset.position}
+      />
     ),
     [openIfAtRest, onTurn, onHeight],
   );

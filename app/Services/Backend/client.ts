@@ -9,6 +9,13 @@ import { getDataSource, useDataSource } from './dataSource';
 
 const SAFE_ADDRESS = /^(https:\/\/.|http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?(\/|$))/i;
 
+const DEFAULTS = {
+  timeout: CALL_TIMEOUT,
+  validateStatus: null,
+  // The backend sets no cookies, and looking for one would hold each call back until after a paint.
+  withXSRFToken: false,
+};
+
 /** `refused` comes with the backend's reason; the rest mean that nothing usable came back. */
 export class BackendError extends Error {
   constructor(
@@ -38,7 +45,7 @@ export async function callBackend(request: AxiosRequestConfig): Promise<AxiosRes
 
   const askedOf = getDataSource();
   const response = await axios
-    .request({ ...request, baseURL, timeout: CALL_TIMEOUT, validateStatus: null })
+    .request({ ...request, baseURL, ...DEFAULTS })
     .catch(() => Promise.reject(new BackendError('unreachable')));
 
   if (response.headers[SAMPLE_HEADER]) useDataSource.setState('sample', true);

@@ -6,6 +6,12 @@ import { relative } from 'node:path';
 const HASHED_FOLDER = /^(_expo|assets)[\\/]/;
 const SELF = "'self'";
 
+function cachingOf(file: string) {
+  if (HASHED_FOLDER.test(file)) return 'max-age=31536000, immutable';
+  // The page opens from the browser's cache, and looks for a new release once it has painted.
+  return file.startsWith('index.html') ? 'private, max-age=604800' : 'no-cache';
+}
+
 export async function webApp(app: FastifyInstance, { root }: { root: string }) {
   await app.register(helmet, {
     // The server sets this for every route, and only where there is TLS.
@@ -32,8 +38,7 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }) {
     cacheControl: false,
     dotfiles: 'ignore',
     setHeaders(response, path) {
-      const isHashed = HASHED_FOLDER.test(relative(root, path));
-      response.setHeader('cache-control', isHashed ? 'max-age=31536000, immutable' : 'no-cache');
+      response.setHeader('cache-control', cachingOf(relative(root, path)));
       response.setHeader('vary', 'accept-encoding');
     },
   });
