@@ -32,8 +32,7 @@ export function useModuleState<Payload>(source: ModuleSource<Payload>): ModuleSt
   const query = moduleQuery(source, useDataSource());
   const enabled = reachable && source.inputs !== null;
   // The call goes out while the rest of the first frame is still being drawn.
-  if (enabled && source.remote && !queryClient.getQueryState(query.queryKey))
-    void queryClient.prefetchQuery(query);
+  if (enabled && !queryClient.getQueryState(query.queryKey)) void queryClient.prefetchQuery(query);
 
   const { data, error, refetch } = useQuery({
     ...query,
