@@ -2,9 +2,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { GestureRoot } from '@Components/GestureRoot';
 import { Themed } from '@Contexts/theme';
 import { useTheme } from '@Hooks/useTheme';
 import { AppStack } from '@Routes/AppStack';
@@ -26,11 +26,11 @@ const ThemedStatusBar = () => <StatusBar style={useTheme().scheme === 'dark' ? '
 
 export function App() {
   const covered = useSheet() !== undefined;
-  // Before any card asks for data, so that a start without network makes no call.
+  // Before the first paint, so that a start without network shows its banner at once.
   useLayoutEffect(trackPresence, []);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
         <QueryClientProvider client={queryClient}>
           <Themed>
@@ -48,7 +48,7 @@ export function App() {
           </Themed>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -53,14 +53,21 @@ const run = (command: string, folder: string) =>
     },
   });
 
-function preloadFonts() {
+/** Preloads the fonts, and leaves the code that only deferred parts share for them to load. */
+function tunePage() {
   const page = join(WEB, 'index.html');
   const links = readdirSync(WEB, { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.ttf'))
     .map(
       (path) => `<link rel="preload" as="font" crossorigin href="/${path.replaceAll(sep, '/')}">`,
     );
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+  const html = readFileSync(page, 'utf8')
+    .replace('</head>', `${links.join('')}</head>`)
+    .replace(
+      /<script src="([^"]*__common[^"]*)" defer><\/script>/,
+      '<link id="shared-code" rel="prefetch" href="$1">',
+    );
+  writeFileSync(page, html);
 }
 
 async function precompress(path: string) {
@@ -77,7 +84,7 @@ const upToDate = existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
 if (!upToDate || !process.argv.includes('--if-needed')) {
   rmSync(STAMP, { force: true });
   run('npx expo export --platform web --output-dir ../dist/web', 'app');
-  preloadFonts();
+  tunePage();
   // Metro cannot bundle a worker.
   copyFileSync(join(ROOT, 'node_modules/maplibre-gl/dist', MAP_WORKER), join(WEB, MAP_WORKER));
   await Promise.all(

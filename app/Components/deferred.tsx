@@ -1,6 +1,7 @@
-import { type ComponentType, useEffect, useReducer, useState } from 'react';
+import { type ComponentType, startTransition, useEffect, useReducer, useState } from 'react';
 
 import { useOnline } from '@Services/Device/presence';
+import { loadSharedCode } from '@Services/Device/sharedCode';
 
 import { StateView } from './StateView';
 
@@ -9,11 +10,11 @@ const wantedOffline: (() => Promise<unknown>)[] = [];
 /** Fetches the code of every deferred part, so that it is there when the network is not. */
 export const fetchDeferredParts = () => Promise.allSettled(wantedOffline.map((load) => load()));
 
-export interface DeferredOptions {
+export interface DeferredOptions<Props> {
   /** False leaves the code unfetched until the part is shown. */
   prefetch?: boolean;
-  /** Draws nothing, instead of an error, when the fetch fails. */
-  silent?: boolean;
+  /** Stands in for as long as the code is missing, in place of a blank and then an error. */
+  Meanwhile?: ComponentType<Props>;
 }
 
 /**
@@ -22,10 +23,10 @@ export interface DeferredOptions {
  */
 export function deferred<Props extends object>(
   fetchCode: () => Promise<ComponentType<Props>>,
-  { prefetch = true, silent = false }: DeferredOptions = {},
+  { prefetch = true, Meanwhile }: DeferredOptions<Props> = {},
 ) {
   let Loaded: ComponentType<Props> | undefined;
-  const load = async () => (Loaded ??= await fetchCode());
+  const load = async () => (Loaded ??= await loadSharedCode().then(fetchCode));
   if (prefetch) wantedOffline.push(load);
 
   return function Deferred(props: Props) {
@@ -34,13 +35,14 @@ export function deferred<Props extends object>(
     const [outcome, setOutcome] = useState(Loaded ? 'loaded' : 'loading');
     useEffect(() => {
       load().then(
-        () => setOutcome('loaded'),
+        () => startTransition(() => setOutcome('loaded')),
         () => setOutcome('failed'),
       );
     }, [attempt, online]);
 
     if (Loaded) return <Loaded {...props} />;
-    if (silent || outcome !== 'failed') return null;
+    if (Meanwhile) return <Meanwhile {...props} />;
+    if (outcome !== 'failed') return null;
     return (
       <StateView
         height={0}

@@ -12,6 +12,9 @@ import { later } from './later';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+// Without a header of our own, a browser would load the stock one only to hide it.
+const NO_HEADER = { headerShown: false, header: () => null };
+
 const Onboarding = later('OnboardingScreen');
 const Settings = later('SettingsScreen');
 const Places = later('PlacesScreen');
@@ -31,7 +34,7 @@ export const AppStack = memo(function AppStack() {
 
   return (
     <NavigationContainer ref={navigatorRef} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={NO_HEADER}>
         {onboarded ? (
           <>
             <Stack.Screen name="Board" component={BoardScreen} />

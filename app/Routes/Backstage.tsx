@@ -8,8 +8,8 @@ import { tendReminder } from '@Services/Push/reminder';
 
 import { later } from './later';
 
-const SheetHost = later('SheetHost', { silent: true });
-const NoticeHost = later('NoticeHost', { silent: true });
+const SheetHost = later('SheetHost', { Meanwhile: () => null });
+const NoticeHost = later('NoticeHost', { Meanwhile: () => null });
 
 /** The overlays and chores that wait until the first screen has been painted. */
 export const Backstage = () => useAfterFirstPaint() && <Chores />;

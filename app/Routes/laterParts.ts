@@ -1,5 +1,4 @@
-// Everything but the Board, in one file that a browser fetches after the first paint. Splitting
-// it further would move the libraries that these parts share back into start-up.
+// Everything but the Board, in one file that a browser fetches after the first paint.
 export { NoticeHost } from '@Components/NoticeHost';
 export { SheetHost } from '@Components/SheetHost';
 export { AssetsScreen } from '@Screens/Assets/AssetsScreen';

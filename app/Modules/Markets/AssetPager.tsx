@@ -9,9 +9,22 @@ import type { WatchedAsset } from '@Services/Saved/watchlist';
 import { openSheet } from '@Services/sheets';
 import { keyProps } from '@Utils/keys';
 
-import { PAGE_HEIGHT, QuotePage } from './QuotePage';
-import { DOTS_HEIGHT, SwipedPages } from './SwipedPages';
+import { DOTS_HEIGHT, PAGE_HEIGHT, QuotePage } from './QuotePage';
+import type { SwipedPagesProps } from './SwipedPages';
 
+/** The current page alone, for the first frame. */
+function StillPage({ assets, index, onOpen, onTurn }: SwipedPagesProps) {
+  const asset = assets[index];
+  return (
+    <View style={styles.roomForDots}>
+      {asset && <QuotePage asset={asset} onOpen={onOpen} onTurn={onTurn} />}
+    </View>
+  );
+}
+
+const SwipedPages = deferred(async () => (await import('./SwipedPages')).SwipedPages, {
+  Meanwhile: StillPage,
+});
 const AssetSheet = deferred(async () => (await import('./AssetSheet')).AssetSheet);
 
 export const PAGER_HEIGHT = PAGE_HEIGHT + DOTS_HEIGHT;
@@ -23,7 +36,7 @@ interface AssetPagerProps {
 }
 
 export function AssetPager({ assets, index, showPage }: AssetPagerProps) {
-  const swipeable = useAfterFirstPaint();
+  const Pages = useAfterFirstPaint() ? SwipedPages : StillPage;
   const onOpen = useCallback(
     ({ symbol }: WatchedAsset) =>
       openSheet('Asset details', <AssetSheet symbol={symbol} onSwitch={showPage} />),
@@ -52,17 +65,13 @@ export function AssetPager({ assets, index, showPage }: AssetPagerProps) {
         ArrowRight: () => onTurn(index + 1),
         ' ': () => onOpen(current),
       })}
-      style={[styles.pager, !swipeable && styles.roomForDots]}
+      style={styles.pager}
     >
-      {swipeable ? (
-        <SwipedPages
-          // A new list starts on the right page, rather than sliding there.
-          key={assets.map(({ symbol }) => symbol).join()}
-          {...{ assets, index, showPage, onOpen, onTurn }}
-        />
-      ) : (
-        <QuotePage asset={current} onOpen={onOpen} onTurn={onTurn} />
-      )}
+      <Pages
+        // A new list starts on the right page, rather than sliding there.
+        key={assets.map(({ symbol }) => symbol).join()}
+        {...{ assets, index, showPage, onOpen, onTurn }}
+      />
     </View>
   );
 }

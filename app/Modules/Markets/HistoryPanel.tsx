@@ -23,7 +23,8 @@ import { millis } from '@Utils/time';
 
 import { ChangeLine } from './ChangeLine';
 import { changeSince, describeChange, priceText } from './figures';
-import { PriceLine } from './PriceLine';
+import { Figure, PriceLine } from './PriceLine';
+import { RollingPrice } from './RollingPrice';
 import { ScrubChart } from './ScrubChart';
 
 const CHART_HEIGHT = 150;
@@ -72,7 +73,7 @@ export function HistoryPanel({
       <View testID="asset-readout">
         {touched ? (
           <>
-            <Label variant="figure">{priceText(touched.price, kind)}</Label>
+            <Figure text={priceText(touched.price, kind)} />
             <ChangeLine
               change={changeSince(baseline, touched.price)}
               kind={kind}
@@ -81,11 +82,12 @@ export function HistoryPanel({
           </>
         ) : (
           <>
-            <PriceLine
-              key={symbol}
-              text={latest === undefined ? '–' : priceText(latest, kind)}
-              unit={quote?.unit}
-            />
+            <PriceLine unit={quote?.unit}>
+              <RollingPrice
+                key={symbol}
+                text={latest === undefined ? '–' : priceText(latest, kind)}
+              />
+            </PriceLine>
             {history || (range === '1D' && quote) ? (
               <ChangeLine change={overRange} kind={kind} period={PERIODS[range]} />
             ) : (

@@ -1,38 +1,25 @@
-import { useCallback, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Label } from '@Components/Label';
 import { Row } from '@Components/Row';
 
-import { Figure, RollingPrice } from './RollingPrice';
+/** A price cannot wrap, and at this scale ten characters still fit the narrowest phone. */
+export const SCALE_LIMIT = { maxFontSizeMultiplier: 1.5 };
 
-interface PriceLineProps {
-  text: string;
-  unit?: string;
-  /** Digits roll only where they can be seen. */
-  isInView?: () => boolean;
-}
+export const Figure = ({ text, unseen }: { text: string; unseen?: boolean }) => (
+  <Label variant="figure" {...SCALE_LIMIT} style={unseen && styles.unseen}>
+    {text}
+  </Label>
+);
 
-/** Plain text at rest, because a rolling digit is ten texts. */
-export function PriceLine({ text, unit, isInView }: PriceLineProps) {
-  const [settled, setSettled] = useState(text);
-  const settle = useCallback(() => setSettled(text), [text]);
-  if (settled !== text && isInView?.() === false) settle();
+export const PriceLine = ({ unit, children }: { unit?: string; children: ReactNode }) => (
+  <Row wrap gap={4} style={styles.line}>
+    <View>{children}</View>
+    <Label variant="caption" tone="muted">
+      {unit}
+    </Label>
+  </Row>
+);
 
-  return (
-    <Row wrap gap={4} style={styles.line}>
-      <View>
-        {settled === text ? (
-          <Figure text={text} />
-        ) : (
-          <RollingPrice key={text} from={settled} to={text} onDone={settle} />
-        )}
-      </View>
-      <Label variant="caption" tone="muted">
-        {unit}
-      </Label>
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({ line: { alignItems: 'baseline' } });
+const styles = StyleSheet.create({ line: { alignItems: 'baseline' }, unseen: { opacity: 0 } });

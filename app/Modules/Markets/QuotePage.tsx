@@ -1,4 +1,5 @@
 import type { Quote } from '@morning-board/contract';
+import { type ComponentType, memo, useDeferredValue } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chart } from '@Components/Chart';
@@ -15,10 +16,11 @@ import { actionProps } from '@Utils/actions';
 
 import { ChangeLine } from './ChangeLine';
 import { describeChange, priceText } from './figures';
-import { PriceLine } from './PriceLine';
+import { Figure, PriceLine } from './PriceLine';
 import { useQuotes } from './useQuotes';
 
 export const PAGE_HEIGHT = 84;
+export const DOTS_HEIGHT = 16;
 
 const NOT_FOUND = 'Symbol unavailable';
 /** What the figures need at normal text size; the sparkline takes the rest. */
@@ -31,6 +33,7 @@ export interface QuotePageProps {
   onTurn: (index: number) => void;
   onHeight?: (asset: WatchedAsset, height: number) => void;
   isInView?: () => boolean;
+  Price?: ComponentType<{ text: string; inView: boolean }>;
 }
 
 function spokenState(
@@ -52,26 +55,41 @@ function spokenState(
     .join(', ');
 }
 
-export function QuotePage({ asset, onOpen, onTurn, onHeight, isInView }: QuotePageProps) {
+export function QuotePage({ isInView, ...page }: QuotePageProps) {
   const { assets, stateOf } = useQuotes();
-  const state = stateOf(asset.symbol);
+  const state = stateOf(page.asset.symbol);
+  // Pages that are out of sight catch up between frames, so that an update never stalls a swipe.
+  const lagging = useDeferredValue(state);
+  const inView = isInView?.() ?? true;
+  return (
+    <PageContent {...page} count={assets.length} state={inView ? state : lagging} inView={inView} />
+  );
+}
+
+interface PageContentProps extends Omit<QuotePageProps, 'isInView'> {
+  count: number;
+  state: ModuleState<Quote | null>;
+  inView: boolean;
+}
+
+const PageContent = memo(function PageContent(props: PageContentProps) {
+  const { asset, count, state, inView, onOpen, onTurn, onHeight, Price = Figure } = props;
   const quote = 'payload' in state ? state.payload : null;
   const momentText = useMomentText();
   const timeOf = ({ quotedAt }: Quote) => `at ${momentText(quotedAt)}`;
   const sparkWidth =
     useColumnWidth() - 2 * CARD_PADDING - FIGURES_WIDTH * useWindowDimensions().fontScale;
-  const turn = (step: number) =>
-    assets[asset.position + step] && (() => onTurn(asset.position + step));
+  const turnTo = (index: number) => (index >= 0 && index < count ? () => onTurn(index) : undefined);
 
   return (
     <Touchable
       testID={`markets-page-${asset.symbol}`}
-      aria-label={`${asset.displayName}, ${spokenState(state, asset, timeOf)}. ${asset.position + 1} of ${assets.length}.`}
+      aria-label={`${asset.displayName}, ${spokenState(state, asset, timeOf)}. ${asset.position + 1} of ${count}.`}
       tabIndex={-1}
       onPress={() => onOpen(asset)}
       {...actionProps([
-        { name: 'next', label: 'Next asset', run: turn(1) },
-        { name: 'previous', label: 'Previous asset', run: turn(-1) },
+        { name: 'next', label: 'Next asset', run: turnTo(asset.position + 1) },
+        { name: 'previous', label: 'Previous asset', run: turnTo(asset.position - 1) },
       ])}
     >
       <Row
@@ -94,11 +112,9 @@ export function QuotePage({ asset, onOpen, onTurn, onHeight, isInView }: QuotePa
             {() =>
               quote ? (
                 <>
-                  <PriceLine
-                    text={priceText(quote.price, asset.kind)}
-                    unit={quote.unit}
-                    isInView={isInView}
-                  />
+                  <PriceLine unit={quote.unit}>
+                    <Price text={priceText(quote.price, asset.kind)} inView={inView} />
+                  </PriceLine>
                   <ChangeLine change={quote} kind={asset.kind} />
                 </>
               ) : (
@@ -119,7 +135,7 @@ export function QuotePage({ asset, onOpen, onTurn, onHeight, isInView }: QuotePa
       </Row>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   page: { minHeight: PAGE_HEIGHT, paddingHorizontal: CARD_PADDING },

@@ -1,38 +1,33 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AnimatedDigit } from 'react-native-animated-rolling-numbers';
 import { useReducedMotion, withSequence, withTiming } from 'react-native-reanimated';
 
-import { Label } from '@Components/Label';
 import { TEXT_VARIANTS } from '@Constants/typography';
 import { useTheme } from '@Hooks/useTheme';
 
+import { Figure, SCALE_LIMIT } from './PriceLine';
+
 const ROLL_MS = 500;
-/** A price cannot wrap, and at this scale ten characters still fit the narrowest phone. */
-const SCALE_LIMIT = { maxFontSizeMultiplier: 1.5 };
 
-export const Figure = ({ text, unseen }: { text: string; unseen?: boolean }) => (
-  <Label variant="figure" {...SCALE_LIMIT} style={unseen && styles.unseen}>
-    {text}
-  </Label>
-);
+/** A price whose changed digits roll. At rest it is plain text, because a wheel is ten texts. */
+export function RollingPrice({ text, inView = true }: { text: string; inView?: boolean }) {
+  const [settled, setSettled] = useState(text);
+  const rolls = !useReducedMotion() && inView;
+  if (settled !== text && !rolls) setSettled(text);
+  useEffect(() => {
+    if (settled === text) return;
+    const timer = setTimeout(() => setSettled(text), ROLL_MS + 100);
+    return () => clearTimeout(timer);
+  }, [settled, text]);
 
-interface RollingPriceProps {
-  from: string;
-  to: string;
-  onDone: () => void;
+  return settled === text ? <Figure text={text} /> : <Wheels key={text} from={settled} to={text} />;
 }
 
-/** Rolls the digits that differ. The new price lies beneath, for layout and screen readers. */
-export function RollingPrice({ from, to, onDone }: RollingPriceProps) {
+/** The new price lies beneath, for layout and screen readers. */
+function Wheels({ from, to }: { from: string; to: string }) {
   const textStyle = [TEXT_VARIANTS.figure, { color: useTheme().colors.text }];
   const scale = Math.min(useWindowDimensions().fontScale, SCALE_LIMIT.maxFontSizeMultiplier);
-  useEffect(() => {
-    const timer = setTimeout(onDone, ROLL_MS + 100);
-    return () => clearTimeout(timer);
-  }, [onDone]);
-  if (useReducedMotion()) return <Figure text={to} />;
-
   return (
     <>
       <Figure text={to} unseen />
@@ -65,6 +60,5 @@ export function RollingPrice({ from, to, onDone }: RollingPriceProps) {
 }
 
 const styles = StyleSheet.create({
-  unseen: { opacity: 0 },
   wheels: { position: 'absolute', flexDirection: 'row' },
 });

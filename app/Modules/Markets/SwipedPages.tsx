@@ -7,13 +7,12 @@ import { Pager } from '@Components/Pager';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
 import type { WatchedAsset } from '@Services/Saved/watchlist';
 
-import { PAGE_HEIGHT, QuotePage, type QuotePageProps } from './QuotePage';
-
-export const DOTS_HEIGHT = 16;
+import { DOTS_HEIGHT, PAGE_HEIGHT, QuotePage, type QuotePageProps } from './QuotePage';
+import { RollingPrice } from './RollingPrice';
 
 const symbolOf = ({ symbol }: WatchedAsset) => symbol;
 
-interface SwipedPagesProps extends Pick<QuotePageProps, 'onOpen' | 'onTurn'> {
+export interface SwipedPagesProps extends Pick<QuotePageProps, 'onOpen' | 'onTurn'> {
   assets: WatchedAsset[];
   index: number;
   showPage: (index: number) => void;
@@ -51,6 +50,7 @@ export function SwipedPages({ assets, index, showPage, onOpen, onTurn }: SwipedP
         onOpen={openIfAtRest}
         onTurn={onTurn}
         onHeight={onHeight}
+        Price={RollingPrice}
         isInView={() => shown.current === asset.position}
       />
     ),

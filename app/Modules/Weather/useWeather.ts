@@ -21,15 +21,17 @@ export function useWeather(): ModuleState<WeatherSnapshot | null> {
   const home = usePlace('home');
   const pointFor = (device: Point | undefined) => device ?? (home && coarsen(home));
   const point = pointFor(devicePoint.use());
+  const inputs = point ? pointText(point) : null;
 
   const state = useModuleState<WeatherSnapshot | null>({
     slot: 'weather',
-    inputs: point ? pointText(point) : null,
-    async load(signal) {
-      await devicePointChecked();
+    inputs,
+    async load(signal, previous) {
+      // Asking again for Home gives nothing away, so that need not wait for the device.
+      if (devicePoint.get() || previous?.inputs !== inputs) await devicePointChecked();
       const checked = pointFor(devicePoint.get());
       // The new point gets a load of its own, and the old one must not leave the phone.
-      if (!point || !checked || pointText(checked) !== pointText(point)) throw new Error('Moved');
+      if (!point || !checked || pointText(checked) !== inputs) throw new Error('Moved');
       const params = { lat: point.latitude, lon: point.longitude };
       return getFromBackend('/weather', weatherSchema, { params, signal }).catch(nullIfNotFound);
     },
