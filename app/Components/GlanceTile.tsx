@@ -12,7 +12,7 @@ import { Label } from './Label';
 import { Touchable } from './Touchable';
 
 /** A module's one number and one word. */
-export interface Glance {
+interface Glance {
   value?: string;
   word: string;
   tone?: Tone;

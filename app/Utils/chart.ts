@@ -1,5 +1,5 @@
 /** Room for the stroke and the dot at the line's end. */
-export const CHART_INSET = 5;
+const CHART_INSET = 5;
 
 export interface ChartBox {
   values: number[];

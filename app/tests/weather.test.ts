@@ -84,6 +84,13 @@ describe('the place', () => {
     expect(card('weather')).toContain('7°');
   });
 
+  test('"Use my location" says so when no fix arrives', async () => {
+    await openWeather({ home: false, location: 'undetermined' });
+    await tap('Use my location');
+    await wait(11 * SECOND);
+    expect(texts().join()).toContain('Could not find your location');
+  });
+
   test('after a refusal, the remedies are system settings and Home', async () => {
     await openWeather({ home: false });
     await tap('Use my location');

@@ -48,7 +48,7 @@ export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 /** The rest of each test id that starts with `prefix`, from the top of the screen down. */
-export const idsInOrder = (page: Page, prefix: string) =>
+const idsInOrder = (page: Page, prefix: string) =>
   page
     .locator(`[data-testid^="${prefix}"]`)
     .evaluateAll(

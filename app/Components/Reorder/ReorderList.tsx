@@ -12,8 +12,8 @@ import { SCROLLER_STYLE, useBrowserDrag } from './browserDrag';
 import { ReorderRow } from './ReorderRow';
 import { type DragValues, useSlotUnderFinger } from './useSlotUnderFinger';
 
-/** Settles in about 200 ms. */
-const DROP_SPRING = { damping: 30, mass: 0.5, stiffness: 450, energyThreshold: 0.001 };
+/** Quick enough to be at rest within a quarter of a second. */
+const DROP_SPRING = { damping: 36, mass: 0.5, stiffness: 650, energyThreshold: 0.001 };
 
 interface ReorderListProps<Item> {
   /** Prefixes the test ids of rows and handles. */

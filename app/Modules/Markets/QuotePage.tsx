@@ -32,7 +32,7 @@ export interface QuotePageProps {
   onOpen: (asset: WatchedAsset) => void;
   onTurn: (index: number) => void;
   onHeight?: (asset: WatchedAsset, height: number) => void;
-  isInView?: () => boolean;
+  isInView?: (asset: WatchedAsset) => boolean;
   Price?: ComponentType<{ text: string; inView: boolean }>;
 }
 
@@ -55,16 +55,16 @@ function spokenState(
     .join(', ');
 }
 
-export function QuotePage({ isInView, ...page }: QuotePageProps) {
+export const QuotePage = memo(function QuotePage({ isInView, ...page }: QuotePageProps) {
   const { assets, stateOf } = useQuotes();
   const state = stateOf(page.asset.symbol);
   // Pages that are out of sight catch up between frames, so that an update never stalls a swipe.
   const lagging = useDeferredValue(state);
-  const inView = isInView?.() ?? true;
+  const inView = isInView?.(page.asset) ?? true;
   return (
     <PageContent {...page} count={assets.length} state={inView ? state : lagging} inView={inView} />
   );
-}
+});
 
 interface PageContentProps extends Omit<QuotePageProps, 'isInView'> {
   count: number;

@@ -35,6 +35,7 @@ export function SwipedPages({ assets, index, showPage, onOpen, onTurn }: SwipedP
   // In a ref, so that turning a page renders none of them again.
   const shown = useRef(index);
   useEffect(() => void (shown.current = index), [index]);
+  const isInView = useCallback(({ position }: WatchedAsset) => position === shown.current, []);
 
   const openIfAtRest = useCallback(
     (asset: WatchedAsset) => {
@@ -51,10 +52,10 @@ export function SwipedPages({ assets, index, showPage, onOpen, onTurn }: SwipedP
         onTurn={onTurn}
         onHeight={onHeight}
         Price={RollingPrice}
-        isInView={() => shown.current === asset.position}
+        isInView={isInView}
       />
     ),
-    [openIfAtRest, onTurn, onHeight],
+    [openIfAtRest, onTurn, onHeight, isInView],
   );
 
   return (

@@ -15,11 +15,20 @@ import { locationPermission } from '@Services/Device/location';
 import { obtain } from '@Services/Device/permissions';
 import { rereadDevice } from '@Services/Engine/refresh';
 import { goTo } from '@Services/navigator';
+import { notify } from '@Services/notices';
 import { preferences } from '@Services/Saved/preferences';
 
+import { devicePoint } from './devicePoint';
 import { HourStrip } from './HourStrip';
 import { adviceFor, nextTwelveHours, skyIcon, temperatureText } from './rules';
 import { useWeather } from './useWeather';
+
+async function locateDevice() {
+  if (!(await obtain(locationPermission))) return;
+  await rereadDevice();
+  if (!devicePoint.get())
+    notify('Could not find your location. Check that location is on, or set Home.');
+}
 
 export function WeatherCard() {
   const state = useWeather();
@@ -32,10 +41,7 @@ export function WeatherCard() {
       icon={shown ? skyIcon(shown, now) : undefined}
       setup={
         <Prompt message="Allow location or set Home to see the weather">
-          <PillButton
-            title="Use my location"
-            onPress={() => obtain(locationPermission).then(rereadDevice)}
-          />
+          <PillButton title="Use my location" onPress={locateDevice} />
           <PillButton title="Set Home" kind="quiet" onPress={() => goTo('Places')} />
         </Prompt>
       }

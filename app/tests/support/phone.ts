@@ -3,7 +3,7 @@
 /** A Tuesday, half a minute off the minute tick so that the two can be told apart from polls. */
 export const MORNING = '2026-03-10T07:00:30';
 
-export const ZONES = ['America/Los_Angeles', 'Europe/London', 'Asia/Kolkata', 'Pacific/Auckland'];
+const ZONES = ['America/Los_Angeles', 'Europe/London', 'Asia/Kolkata', 'Pacific/Auckland'];
 
 const newPhone = () => ({
   online: true,
