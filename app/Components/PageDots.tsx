@@ -1,18 +1,16 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, {
-  interpolateColor,
-  type SharedValue,
-  useAnimatedStyle,
-} from 'react-native-reanimated';
+import { View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { TOUCH_TARGET } from '@Constants/metrics';
-import { useTheme } from '@Hooks/useTheme';
+import { themedStyles } from '@Hooks/useTheme';
 
 import { Touchable } from './Touchable';
 
 const DOT = 7;
-const CURRENT_DOT = 18;
+const MARKER_WIDTH = 18;
+/** Ten targets of 44 points would not fit a phone; 24 is the least that WCAG allows. */
+const PITCH = 24;
 
 interface PageDotsProps {
   labels: string[];
@@ -23,7 +21,10 @@ interface PageDotsProps {
   name: string;
 }
 
-export function PageDots({ labels, index, ...shared }: PageDotsProps) {
+export function PageDots({ labels, index, progress, ...shared }: PageDotsProps) {
+  const styles = useStyles();
+  // One transform, so that following the finger costs no layout.
+  const follow = useAnimatedStyle(() => ({ transform: [{ translateX: progress.get() * PITCH }] }));
   return (
     <View role="tablist" style={styles.dots}>
       {labels.map((label, position) => (
@@ -35,25 +36,19 @@ export function PageDots({ labels, index, ...shared }: PageDotsProps) {
           {...shared}
         />
       ))}
+      <Animated.View testID="page-marker" style={[styles.marker, follow]} />
     </View>
   );
 }
 
-interface DotProps extends Omit<PageDotsProps, 'labels' | 'index'> {
+interface DotProps extends Pick<PageDotsProps, 'onSelect' | 'name'> {
   label: string;
   position: number;
   selected: boolean;
 }
 
-const Dot = memo(function Dot({ label, position, selected, progress, onSelect, name }: DotProps) {
-  const { track, link } = useTheme().colors;
-  const stretch = useAnimatedStyle(() => {
-    const nearness = Math.max(0, 1 - Math.abs(progress.get() - position));
-    return {
-      width: DOT + nearness * (CURRENT_DOT - DOT),
-      backgroundColor: interpolateColor(nearness, [0, 1], [track, link]),
-    };
-  });
+const Dot = memo(function Dot({ label, position, selected, onSelect, name }: DotProps) {
+  const styles = useStyles();
   return (
     <Touchable
       role="tab"
@@ -63,14 +58,22 @@ const Dot = memo(function Dot({ label, position, selected, progress, onSelect, n
       onPress={() => onSelect(position)}
       style={styles.target}
     >
-      <Animated.View style={[styles.dot, stretch]} />
+      <View style={styles.dot} />
     </Touchable>
   );
 });
 
-const styles = StyleSheet.create({
-  dots: { flexDirection: 'row', justifyContent: 'center', height: TOUCH_TARGET },
-  // Ten dots of 44 points would not fit a phone; 24 is the least that WCAG allows.
-  target: { minWidth: 24, alignItems: 'center', justifyContent: 'center' },
-  dot: { height: DOT, borderRadius: DOT / 2 },
-});
+const useStyles = themedStyles((colors) => ({
+  dots: { flexDirection: 'row', alignSelf: 'center', alignItems: 'center', height: TOUCH_TARGET },
+  target: { minWidth: PITCH, alignItems: 'center', justifyContent: 'center' },
+  dot: { width: DOT, height: DOT, borderRadius: DOT / 2, backgroundColor: colors.track },
+  marker: {
+    position: 'absolute',
+    left: (PITCH - MARKER_WIDTH) / 2,
+    width: MARKER_WIDTH,
+    height: DOT,
+    borderRadius: DOT / 2,
+    backgroundColor: colors.link,
+    pointerEvents: 'none',
+  },
+}));

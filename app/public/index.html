@@ -22,6 +22,11 @@
         top: 0;
         clip-path: inset(50%);
       }
+      /* Layers of their own, so that a swipe repaints nothing. */
+      [data-testid^='__CAROUSEL_ITEM_'],
+      [data-testid='page-marker'] {
+        will-change: transform;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #303334;

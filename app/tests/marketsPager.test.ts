@@ -32,10 +32,11 @@ function expectPage(symbol, index, count) {
   expect(marketsPosition()).toEqual({ pages: [symbol], dots });
 }
 
-const dotWidth = (index) =>
-  getAnimatedStyle(
-    screen.getByTestId(`markets-dot-${index}`).find((node) => node.props.jestAnimatedStyle),
-  ).width;
+const DOT_PITCH = 24;
+
+/** In dots from the first. */
+const markerPosition = () =>
+  getAnimatedStyle(screen.getByTestId('page-marker')).transform[0].translateX / DOT_PITCH;
 
 async function showPage(index) {
   await tap(`markets-dot-${index}`);
@@ -75,9 +76,8 @@ describe('paging', () => {
     setWindow(411.43);
     await openMarkets(10);
     await layOutPager();
-    const current = dotWidth(0);
     await showPage(8);
-    expect(dotWidth(8)).toBe(current);
+    expect(markerPosition()).toBe(8);
   });
 
   test('the pager leaves vertical drags to the board', async () => {
@@ -94,19 +94,18 @@ describe('paging', () => {
     const pan = () => getByGestureTestId('rnrc-gesture-handler').handlers;
     await openMarkets(3);
     await layOutPager();
-    const [wide, narrow] = [0, 1].map(dotWidth);
     const held = { state: State.ACTIVE, translationX: -150, velocityX: -300 };
     await perform(() => {
       pan().onStart({ ...held, translationX: 0 });
       pan().onUpdate(held);
     });
-    const midway = dotWidth(1);
-    expect(midway).toBeGreaterThan(narrow);
-    expect(midway).toBeLessThan(wide);
+    const midway = markerPosition();
+    expect(midway).toBeGreaterThan(0);
+    expect(midway).toBeLessThan(1);
 
     backend.answers['/quotes'] = eachSymbol((symbol) => quote(symbol, { price: 103 }));
     await wait(MINUTE);
-    expect(dotWidth(1)).toBe(midway);
+    expect(markerPosition()).toBe(midway);
     await perform(() => pan().onEnd(held, true));
     await wait(SECOND);
     expectPage('EURUSD', 1, 3);
