@@ -230,3 +230,14 @@ describe('a changed price', () => {
     expect(wheels()).toBeNull();
   });
 });
+
+test('a symbol that the backend did not wait for is asked for once more, within seconds', async () => {
+  const entries = [quote('SPX'), { symbol: 'EURUSD', unavailable: true }];
+  backend.answers['/quotes'] = reply(200, entries, { 'x-partial': '1' });
+  await openMarkets(2);
+  expect(polls()).toBe(1);
+  await wait(6 * SECOND);
+  expect(polls()).toBe(2);
+  await wait(40 * SECOND);
+  expect(polls()).toBe(2);
+});

@@ -2,11 +2,14 @@ import { type QuoteEntry, quotesSchema } from '@morning-board/contract';
 
 import { MINUTE } from '@Constants/durations';
 import { useModuleState } from '@Hooks/useModuleState';
-import { BackendError, getFromBackend } from '@Services/Backend/client';
+import { BackendError, callBackend, isPartial, readReply } from '@Services/Backend/client';
 import { useOnline } from '@Services/Device/presence';
 import { watchlist } from '@Services/Saved/watchlist';
 
 import { isQuote, keepLastQuotes, stateOfSymbol, withPreviousClose } from './rules';
+
+/** A slow symbol was left out, and has not been asked for again yet. */
+let awaitingRest = false;
 
 function staleSince(entries: QuoteEntry[]) {
   const quotes = entries.filter(isQuote);
@@ -24,7 +27,9 @@ export function useQuotes() {
     inputs: symbols.join() || null,
     async load(signal, previous) {
       const params = { symbols: symbols.join() };
-      const entries = await getFromBackend('/quotes', quotesSchema, { params, signal });
+      const response = await callBackend({ url: '/quotes', params, signal });
+      const entries = readReply(quotesSchema, response);
+      awaitingRest = isPartial(response) && !awaitingRest;
       if (entries.every((entry) => 'unavailable' in entry)) throw new BackendError('unreachable');
       return keepLastQuotes(entries.map(withPreviousClose), previous);
     },
@@ -34,6 +39,7 @@ export function useQuotes() {
       polls: true,
       standsIn: (saved) => saved.some(({ symbol }) => symbols.includes(symbol)),
       staleSince,
+      awaitsRest: () => awaitingRest,
     },
   });
 

@@ -1,9 +1,9 @@
-import { headlinesSchema, PARTIAL_HEADER } from '@morning-board/contract';
+import { headlinesSchema } from '@morning-board/contract';
 import * as z from 'zod/mini';
 
-import { MINUTE, SECOND } from '@Constants/durations';
+import { MINUTE } from '@Constants/durations';
 import { useModuleState } from '@Hooks/useModuleState';
-import { callBackend, readReply } from '@Services/Backend/client';
+import { callBackend, isPartial, readReply } from '@Services/Backend/client';
 import { explainFailure } from '@Services/Backend/failure';
 import { useOnline } from '@Services/Device/presence';
 import { newsPreference } from '@Services/Saved/newsPreference';
@@ -36,7 +36,7 @@ export function useNews(): ModuleState<News> {
     async load(signal, previous) {
       const response = await callBackend({ url: '/news', params, signal });
       const headlines = validItems(headlinesSchema.def.element, readReply(listSchema, response));
-      const partial = response.headers[PARTIAL_HEADER] !== undefined;
+      const partial = isPartial(response);
       // The slow feed's last headlines hold their places until it answers.
       const kept = partial ? (previous?.payload.headlines ?? []) : [];
       return {
@@ -49,7 +49,7 @@ export function useNews(): ModuleState<News> {
       schema: payloadSchema,
       minInterval: 15 * MINUTE,
       staleSince: ({ staleSince }) => staleSince,
-      followUpIn: ({ awaitingRest }) => (awaitingRest ? 5 * SECOND : undefined),
+      awaitsRest: ({ awaitingRest }) => awaitingRest,
     },
   });
 

@@ -1,4 +1,4 @@
-import { problemSchema, SAMPLE_HEADER } from '@morning-board/contract';
+import { PARTIAL_HEADER, problemSchema, SAMPLE_HEADER } from '@morning-board/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from 'zod/mini';
 
@@ -56,6 +56,9 @@ export async function callBackend(request: AxiosRequestConfig): Promise<AxiosRes
   if (response.status >= 300 || (response.data && !isJson(response))) throw failureOf(response);
   return response;
 }
+
+/** Whether the backend left out something slow, which it goes on loading. */
+export const isPartial = ({ headers }: AxiosResponse) => headers[PARTIAL_HEADER] !== undefined;
 
 export function readReply<Reply>(schema: z.ZodMiniType<Reply>, { data }: AxiosResponse): Reply {
   const reply = schema.safeParse(data);

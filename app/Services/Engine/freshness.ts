@@ -4,6 +4,7 @@ import type { Loaded, ModuleSource } from './moduleSource';
 
 /** A poll that is on time may still be in flight, and its card must not flicker to stale. */
 const POLL_GRACE = CALL_TIMEOUT + 2 * SECOND;
+const FOLLOW_UP = 5 * SECOND;
 
 export interface LoadState<Payload> {
   data: Loaded<Payload> | undefined;
@@ -54,7 +55,7 @@ export function nextLoadIn<Payload>(
   { data, error, errorUpdatedAt }: LoadState<Payload> & { errorUpdatedAt: number },
   now: number,
 ): number | false {
-  const followUp = data && !error ? remote?.followUpIn?.(data.payload) : undefined;
+  const followUp = data && !error && remote?.awaitsRest?.(data.payload) ? FOLLOW_UP : undefined;
   const wait = followUp ?? (remote?.polls ? remote.minInterval : undefined);
   if (wait === undefined) return false;
   const elapsed = now - (error ? errorUpdatedAt : (data?.fetchedAt ?? now));

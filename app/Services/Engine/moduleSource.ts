@@ -17,8 +17,8 @@ export interface ModuleSource<Payload> {
     standsIn?: (payload: Payload) => boolean;
     /** When the provider last answered, if the backend could only send a last good value. */
     staleSince?: (payload: Payload) => string | undefined;
-    /** Milliseconds until the rest of an incomplete payload is worth asking for. */
-    followUpIn?: (payload: Payload) => number | undefined;
+    /** Whether the payload is incomplete, and the rest is worth asking for in a few seconds. */
+    awaitsRest?: (payload: Payload) => boolean;
   };
   /** Runs with the cache write, which a cancelled load never reaches. */
   onLoaded?: (payload: Payload) => void;
