@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { MINUTE } from '@Constants/durations';
 import { useDataSource } from '@Services/Backend/dataSource';
-import { explainFailure } from '@Services/Backend/failure';
+import { awaitingReply } from '@Services/Backend/failure';
 import { useOnline } from '@Services/Device/presence';
 import type { ModuleState } from '@Types/moduleState';
 
@@ -26,6 +26,5 @@ export function useBackendQuery<Reply>(
     const status = online && !error ? 'ready' : 'stale';
     return { status, payload: data, updatedAt: dataUpdatedAt, retry };
   }
-  if (online && !error) return { status: 'loading' };
-  return { status: 'error', ...explainFailure(error), retry };
+  return awaitingReply({ online, failed: error !== null, error, retry });
 }

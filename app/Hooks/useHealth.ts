@@ -1,6 +1,7 @@
 import { healthSchema } from '@morning-board/contract';
 
 import { getFromBackend } from '@Services/Backend/client';
+import { payloadOf } from '@Utils/payloads';
 
 import { useBackendQuery } from './useBackendQuery';
 
@@ -9,5 +10,5 @@ export function useHealth() {
   const state = useBackendQuery(['health'], (signal) =>
     getFromBackend('/health', healthSchema, { signal }),
   );
-  return 'payload' in state ? state.payload : undefined;
+  return payloadOf(state);
 }

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useReducer } from 'react';
 
 import { useDataSource } from '@Services/Backend/dataSource';
-import { explainFailure } from '@Services/Backend/failure';
+import { awaitingReply } from '@Services/Backend/failure';
 import { useOnline, usePresence } from '@Services/Device/presence';
 import { freshFor, isStale, nextLoadIn, updatedAt } from '@Services/Engine/freshness';
 import { moduleQuery } from '@Services/Engine/moduleQuery';
@@ -50,8 +50,7 @@ export function useModuleState<Payload>(source: ModuleSource<Payload>): ModuleSt
     const status = stale ? 'stale' : 'ready';
     return { status, payload: data.payload, updatedAt: updatedAt(source, data), retry };
   }
-  if (reachable && !error) return { status: 'loading' };
-  return source.remote
-    ? { status: 'error', ...explainFailure(error), retry }
-    : { status: 'error', message: 'Could not read this from the device', retry };
+  if (error && !source.remote)
+    return { status: 'error', message: 'Could not read this from the device', retry };
+  return awaitingReply({ online: reachable, failed: error !== null, error, retry });
 }

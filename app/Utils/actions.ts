@@ -38,3 +38,7 @@ export function moveActions(index: number, count: number, moveTo: (index: number
     },
   ] as const;
 }
+
+/** How a screen reader hears where an item stands. */
+export const positionText = (title: string, index: number, count: number) =>
+  `${title}, position ${index + 1} of ${count}`;

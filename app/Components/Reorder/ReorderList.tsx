@@ -5,6 +5,7 @@ import { State } from 'react-native-gesture-handler';
 
 import { announce } from '@Services/Device/announce';
 import { thud, tick } from '@Services/Device/haptics';
+import { positionText } from '@Utils/actions';
 import { moveItem } from '@Utils/lists';
 
 import { useScrollPadding } from '../Screen';
@@ -50,7 +51,7 @@ export function ReorderList<Item>(props: ReorderListProps<Item>) {
     const item = items[from];
     if (item === undefined || from === to || to < 0) return;
     onReorder(moveItem(items, from, to));
-    announce(`${titleOf(item)}, position ${to + 1} of ${items.length}`);
+    announce(positionText(titleOf(item), to, items.length));
   }
 
   function lift() {

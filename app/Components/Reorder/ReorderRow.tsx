@@ -4,7 +4,7 @@ import { ScaleDecorator } from 'react-native-draggable-flatlist';
 
 import { RADIUS, TOUCH_TARGET } from '@Constants/metrics';
 import { themedStyles } from '@Hooks/useTheme';
-import { actionProps, moveActions } from '@Utils/actions';
+import { actionProps, moveActions, positionText } from '@Utils/actions';
 import { keyProps } from '@Utils/keys';
 
 import { Icon } from '../Icon';
@@ -36,7 +36,7 @@ export function ReorderRow(props: ReorderRowProps) {
           role="button"
           tabIndex={0}
           testID={props.handleId}
-          aria-label={`Move ${title}, position ${index + 1} of ${count}`}
+          aria-label={`Move ${positionText(title, index, count)}`}
           {...actionProps([...moves])}
           {...keyProps(Object.fromEntries(moves.map(({ key, run }) => [key, run])))}
           onStartShouldSetResponder={() => true}

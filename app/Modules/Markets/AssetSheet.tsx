@@ -11,6 +11,7 @@ import { useNow } from '@Hooks/useNow';
 import { themedStyles } from '@Hooks/useTheme';
 import type { WatchedAsset } from '@Services/Saved/watchlist';
 import type { ModuleState } from '@Types/moduleState';
+import { payloadOf } from '@Utils/payloads';
 
 import { describeChange, priceText } from './figures';
 import { HistoryPanel } from './HistoryPanel';
@@ -31,7 +32,7 @@ export function AssetSheet({ symbol: opened, onSwitch }: AssetSheetProps) {
   if (!asset) return null;
 
   const state = stateOf(symbol);
-  const quote = 'payload' in state ? state.payload : null;
+  const quote = payloadOf(state);
   return (
     <>
       <Row wrap spread>
@@ -115,7 +116,7 @@ interface AssetLineProps {
 
 function AssetLine({ asset, state, chosen, onPress }: AssetLineProps) {
   const styles = useStyles();
-  const quote = 'payload' in state ? state.payload : null;
+  const quote = payloadOf(state);
   const brief = quote && describeChange(quote, asset.kind)?.brief;
   return (
     <Touchable role="radio" aria-checked={chosen} onPress={onPress} style={styles.line}>

@@ -19,6 +19,7 @@ import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { useMomentText } from '@Hooks/useMomentText';
 import { getFromBackend, nullIfNotFound } from '@Services/Backend/client';
 import type { WatchedAsset } from '@Services/Saved/watchlist';
+import { payloadOf } from '@Utils/payloads';
 import { millis } from '@Utils/time';
 
 import { ChangeLine } from './ChangeLine';
@@ -56,7 +57,7 @@ export function HistoryPanel({
     ),
   );
 
-  const history = 'payload' in state ? state.payload : null;
+  const history = payloadOf(state);
   const touched = history?.points[touchedIndex];
   const latest = quote?.price ?? history?.points.at(-1)?.price;
   const baseline = range === '1D' && quote ? quote.previousClose : history?.baseline;

@@ -13,6 +13,7 @@ import { useMomentText } from '@Hooks/useMomentText';
 import type { WatchedAsset } from '@Services/Saved/watchlist';
 import type { ModuleState } from '@Types/moduleState';
 import { actionProps } from '@Utils/actions';
+import { payloadOf } from '@Utils/payloads';
 
 import { ChangeLine } from './ChangeLine';
 import { describeChange, priceText } from './figures';
@@ -74,7 +75,7 @@ interface PageContentProps extends Omit<QuotePageProps, 'isInView'> {
 
 const PageContent = memo(function PageContent(props: PageContentProps) {
   const { asset, count, state, inView, onOpen, onTurn, onHeight, Price = Figure } = props;
-  const quote = 'payload' in state ? state.payload : null;
+  const quote = payloadOf(state);
   const momentText = useMomentText();
   const timeOf = ({ quotedAt }: Quote) => `at ${momentText(quotedAt)}`;
   const sparkWidth =

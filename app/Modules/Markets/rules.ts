@@ -1,6 +1,7 @@
 import type { Quote, QuoteEntry } from '@morning-board/contract';
 
 import { MINUTE } from '@Constants/durations';
+import { awaitingReply } from '@Services/Backend/failure';
 import type { Loaded } from '@Services/Engine/moduleSource';
 import type { ModuleState } from '@Types/moduleState';
 import { isoDay, millis, wallClock } from '@Utils/time';
@@ -61,7 +62,5 @@ export function stateOfSymbol(
   }
   if (entry && 'notFound' in entry) return { ...all, payload: null };
   if (entry) return { status: 'error', message: 'No quote right now' };
-  return online && !all.retry
-    ? { status: 'loading' }
-    : { status: 'error', message: 'Offline — no data yet' };
+  return awaitingReply({ online, failed: all.retry !== undefined });
 }

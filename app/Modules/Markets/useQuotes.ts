@@ -5,16 +5,12 @@ import { useModuleState } from '@Hooks/useModuleState';
 import { BackendError, callBackend, isPartial, readReply } from '@Services/Backend/client';
 import { useOnline } from '@Services/Device/presence';
 import { watchlist } from '@Services/Saved/watchlist';
+import { allStaleSince } from '@Utils/payloads';
 
 import { isQuote, keepLastQuotes, stateOfSymbol, withPreviousClose } from './rules';
 
 /** A slow symbol was left out, and has not been asked for again yet. */
 let awaitingRest = false;
-
-function staleSince(entries: QuoteEntry[]) {
-  const quotes = entries.filter(isQuote);
-  return quotes.every(({ stale }) => stale) ? quotes[0]?.fetchedAt : undefined;
-}
 
 export function useQuotes() {
   const assets = watchlist.use();
@@ -38,7 +34,7 @@ export function useQuotes() {
       minInterval: MINUTE,
       polls: true,
       standsIn: (saved) => saved.some(({ symbol }) => symbols.includes(symbol)),
-      staleSince,
+      staleSince: (saved) => allStaleSince(saved.filter(isQuote)),
       awaitsRest: () => awaitingRest,
     },
   });

@@ -4,11 +4,12 @@ import * as z from 'zod/mini';
 import { MINUTE } from '@Constants/durations';
 import { useModuleState } from '@Hooks/useModuleState';
 import { callBackend, isPartial, readReply } from '@Services/Backend/client';
-import { explainFailure } from '@Services/Backend/failure';
+import { awaitingReply } from '@Services/Backend/failure';
 import { useOnline } from '@Services/Device/presence';
 import { newsPreference } from '@Services/Saved/newsPreference';
 import { validItems } from '@Services/Storage/savedValue';
 import type { ModuleState } from '@Types/moduleState';
+import { allStaleSince } from '@Utils/payloads';
 
 import { freshHeadlines } from './rules';
 
@@ -42,7 +43,7 @@ export function useNews(): ModuleState<News> {
       return {
         headlines: freshHeadlines([...headlines, ...kept], Date.now()),
         awaitingRest: partial && !previous?.payload.awaitingRest,
-        staleSince: headlines.every(({ stale }) => stale) ? headlines[0]?.fetchedAt : undefined,
+        staleSince: allStaleSince(headlines),
       };
     },
     remote: {
@@ -56,8 +57,5 @@ export function useNews(): ModuleState<News> {
   if (!('payload' in state) || !state.payload.awaitingRest) return state;
   if (state.payload.headlines.length > 0) return state;
   // Only the slow feed can tell whether there is any news.
-  const { retry } = state;
-  return online && !retry
-    ? { status: 'loading' }
-    : { status: 'error', ...explainFailure(null), retry };
+  return awaitingReply({ online, failed: state.retry !== undefined, retry: state.retry });
 }

@@ -17,6 +17,7 @@ import { rereadDevice } from '@Services/Engine/refresh';
 import { goTo } from '@Services/navigator';
 import { notify } from '@Services/notices';
 import { preferences } from '@Services/Saved/preferences';
+import { payloadOf } from '@Utils/payloads';
 
 import { devicePoint } from './devicePoint';
 import { HourStrip } from './HourStrip';
@@ -33,7 +34,7 @@ async function locateDevice() {
 export function WeatherCard() {
   const state = useWeather();
   const now = useNow();
-  const shown = 'payload' in state ? state.payload : null;
+  const shown = payloadOf(state);
   return (
     <CardFrame
       state={state}

@@ -5,7 +5,7 @@ import { announce } from '@Services/Device/announce';
 import { goTo } from '@Services/navigator';
 import { closeSheet } from '@Services/sheets';
 import type { BoardModule } from '@Types/boardModule';
-import { moveActions } from '@Utils/actions';
+import { moveActions, positionText } from '@Utils/actions';
 
 const closingSheet = (action: () => void) => () => {
   closeSheet();
@@ -18,7 +18,7 @@ export function CardMenu({ module }: { module: BoardModule }) {
   const index = shown.indexOf(module);
   const moves = moveActions(index, shown.length, (to) => {
     moveShownModule(index, to);
-    announce(`${title}, position ${to + 1} of ${shown.length}`);
+    announce(positionText(title, to, shown.length));
   });
 
   return (

@@ -1,10 +1,18 @@
+import type { ModuleState } from '@Types/moduleState';
+
 import { BackendError } from './client';
 
-/** What to tell the user when a call left nothing to show. */
-export function explainFailure(error: Error | null): { message: string; cause?: string } {
+interface Attempt {
+  online: boolean;
+  failed: boolean;
+  error?: Error | null;
+  retry?: () => void;
+}
+
+/** With nothing to show yet: loading while a reply can still come, and otherwise why it cannot. */
+export function awaitingReply({ online, failed, error, retry }: Attempt): ModuleState<never> {
+  if (online && !failed) return { status: 'loading' };
   const { kind, reason } = error instanceof BackendError ? error : new BackendError('unreachable');
-  return {
-    message: kind === 'refused' ? 'Could not load this' : 'Offline — no data yet',
-    cause: reason,
-  };
+  const message = kind === 'refused' ? 'Could not load this' : 'Offline — no data yet';
+  return { status: 'error', message, cause: reason, retry };
 }
