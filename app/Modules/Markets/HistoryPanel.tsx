@@ -5,7 +5,7 @@ import {
   type Quote,
 } from '@morning-board/contract';
 import { format } from 'date-fns/format';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Choices } from '@Components/Choices';
@@ -58,6 +58,8 @@ export function HistoryPanel({
   );
 
   const history = payloadOf(state);
+  // The same array while a finger moves, so that the chart is not drawn again for each point.
+  const prices = useMemo(() => history?.points.map(({ price }) => price) ?? [], [history]);
   const touched = history?.points[touchedIndex];
   const latest = quote?.price ?? history?.points.at(-1)?.price;
   const baseline = range === '1D' && quote ? quote.previousClose : history?.baseline;
@@ -100,10 +102,10 @@ export function HistoryPanel({
       <View style={styles.chart}>
         <StateView state={state} height={CHART_HEIGHT}>
           {() =>
-            history && history.points.length > 1 ? (
+            prices.length > 1 ? (
               <ScrubChart
                 label={`Price chart, ${PERIODS[range]}`}
-                values={history.points.map(({ price }) => price)}
+                values={prices}
                 baseline={baseline}
                 tone={describeChange(overRange, kind)?.tone ?? 'muted'}
                 width={width}
