@@ -1,5 +1,5 @@
 import swagger from '@fastify/swagger';
-import { healthSchema, SAMPLE_HEADER, type Health } from '@morning-board/contract';
+import { healthSchema, DEMO_HEADER, type Health } from '@morning-board/contract';
 import Fastify, { type FastifyReply } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -35,14 +35,14 @@ const REQUEST_TIMEOUT_MS = 15 * SECOND;
 
 interface AppOptions {
   webRoot: string;
-  isSample?: boolean;
+  isDemo?: boolean;
 }
 
-export async function buildApp(settings: Settings, { webRoot, isSample }: AppOptions) {
+export async function buildApp(settings: Settings, { webRoot, isDemo }: AppOptions) {
   const { tls, TRUST_PROXY: trustProxy } = settings;
   const everyReply = {
     'x-content-type-options': 'nosniff',
-    ...(isSample && { [SAMPLE_HEADER]: '1' }),
+    ...(isDemo && { [DEMO_HEADER]: '1' }),
     ...((tls || trustProxy) && { 'strict-transport-security': 'max-age=31536000' }),
   };
 

@@ -36,13 +36,13 @@ function readFlags() {
 }
 
 async function serveDemo(port: string | undefined) {
-  const { startSampleProviders } = await import('./demo/providers');
-  const samples = await startSampleProviders();
+  const { startDemoProviders } = await import('./demo/providers');
+  const demo = await startDemoProviders();
   // Only where to listen is taken over, so no key, provider or shared cache meets sample data.
   const { HOST, TLS_CERT, TLS_KEY, TRUST_PROXY, RATE_LIMIT_PER_MINUTE } = readEnvironment();
   const PORT = port ?? (process.env.PORT || DEMO_PORT);
   const own = { PORT, HOST, TLS_CERT, TLS_KEY, TRUST_PROXY, RATE_LIMIT_PER_MINUTE };
-  await serve({ ...own, ...samples.environment }, true).finally(samples.removeSourcesFile);
+  await serve({ ...own, ...demo.environment }, true).finally(demo.removeSourcesFile);
 }
 
 async function main() {

@@ -1,11 +1,11 @@
-import type { SampleFeed } from '../src/demo/news';
+import type { DemoFeed } from '../src/demo/news';
 import publishers from '../src/demo/publishers.json' with { type: 'json' };
 import { seedOf } from '../src/demo/wire';
 
 const WORDS = publishers.flatMap(({ titles }) => titles.join(' ').toLowerCase().split(' '));
 
 /** Feeds `feed-0`, `feed-1`, … in "world", with titles as long and as varied as real ones. */
-export function generateFeeds(count: number, items: number): SampleFeed[] {
+export function generateFeeds(count: number, items: number): DemoFeed[] {
   const title = (seed: string) =>
     Array.from({ length: 11 }, (_, at) => WORDS[Math.floor(seedOf(`${seed}:${at}`) * WORDS.length)])
       .join(' ')

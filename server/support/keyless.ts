@@ -1,8 +1,8 @@
 // The two providers that stand in for TomTom when there is no key. The demo has a key.
-import { findSamplePlaces, freeFlowSeconds } from '../src/demo/roads';
-import type { SampleReply } from '../src/demo/wire';
+import { findDemoPlaces, freeFlowSeconds } from '../src/demo/roads';
+import type { DemoReply } from '../src/demo/wire';
 
-export function sampleValhallaRoute(requestBody: string): SampleReply {
+export function demoValhallaRoute(requestBody: string): DemoReply {
   const { locations } = JSON.parse(requestBody) as { locations: { lat: number; lon: number }[] };
   const time = freeFlowSeconds(locations.flatMap(({ lat, lon }) => [lat, lon]));
   return time
@@ -10,8 +10,8 @@ export function sampleValhallaRoute(requestBody: string): SampleReply {
     : { status: 400, body: { error_code: 442, error: 'No path could be found for input' } };
 }
 
-export function sampleTowns({ searchParams }: URL): SampleReply {
-  const results = findSamplePlaces(searchParams.get('name') ?? '').map(
+export function demoTowns({ searchParams }: URL): DemoReply {
+  const results = findDemoPlaces(searchParams.get('name') ?? '').map(
     ([, name, latitude, longitude]) => ({ name, latitude, longitude, feature_code: 'PPL' }),
   );
   return { body: { generationtime_ms: 0.5, ...(results.length > 0 && { results }) } };

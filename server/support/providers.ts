@@ -2,12 +2,12 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { assetOfTicker, sampleChart } from '../src/demo/markets';
-import type { SampleFeed } from '../src/demo/news';
-import { sendSample, startSampleProviders, type SampleCall } from '../src/demo/providers';
-import type { SampleReply } from '../src/demo/wire';
+import { assetOfTicker, demoChart } from '../src/demo/markets';
+import type { DemoFeed } from '../src/demo/news';
+import { sendDemoReply, startDemoProviders, type DemoCall } from '../src/demo/providers';
+import type { DemoReply } from '../src/demo/wire';
 import { FAULTS, type Fault } from './faults';
-import { sampleTowns, sampleValhallaRoute } from './keyless';
+import { demoTowns, demoValhallaRoute } from './keyless';
 
 type Role = 'weather' | 'route' | 'places' | 'quotes' | 'news';
 /** A whole role, one symbol (`quotes:SPX`) or one feed (`news:feed-0`). */
@@ -18,12 +18,12 @@ interface Call {
   headers: IncomingHttpHeaders;
   body: string;
 }
-type Override = Fault | SampleReply | ((call: Call) => SampleReply | Promise<SampleReply>);
+type Override = Fault | DemoReply | ((call: Call) => DemoReply | Promise<DemoReply>);
 
 interface Options {
   latencyMs?: number;
   /** The demo's publishers unless given; see `generateFeeds`. */
-  feeds?: SampleFeed[];
+  feeds?: DemoFeed[];
   /** Valhalla and town search in place of TomTom. */
   keyless?: boolean;
 }
@@ -40,7 +40,7 @@ function targetsOf({ pathname }: URL): Target[] {
 }
 
 /** Sets the last price of a chart and leaves its previous close as it was. */
-function withPrice(reply: SampleReply, price: number): SampleReply {
+function withPrice(reply: DemoReply, price: number): DemoReply {
   const json = JSON.stringify(reply.body, (key, value: unknown) => {
     if (key === 'close' && Array.isArray(value)) return value.with(-1, price);
     return key === 'regularMarketPrice' ? price : value;
@@ -54,13 +54,13 @@ export async function startProviders({ latencyMs = 0, feeds, keyless }: Options 
   const counts = new Map<Target | undefined, number>();
   const lastCalls = new Map<Target, Call>();
 
-  function usualReply({ url, body }: Call, sample: SampleCall['sample']) {
-    if (url.pathname === '/route') return sampleValhallaRoute(body);
-    if (url.pathname === '/v1/search') return sampleTowns(url);
-    return url.pathname.startsWith('/v8/') ? sampleChart(url, true) : sample();
+  function usualReply({ url, body }: Call, usual: DemoCall['usual']) {
+    if (url.pathname === '/route') return demoValhallaRoute(body);
+    if (url.pathname === '/v1/search') return demoTowns(url);
+    return url.pathname.startsWith('/v8/') ? demoChart(url, true) : usual();
   }
 
-  async function answer({ url, request, response, sample }: SampleCall) {
+  async function answer({ url, request, response, usual }: DemoCall) {
     const call = { url, headers: request.headers, body: await text(request) };
     const targets = targetsOf(url);
     for (const target of [...targets, undefined]) counts.set(target, (counts.get(target) ?? 0) + 1);
@@ -69,13 +69,13 @@ export async function startProviders({ latencyMs = 0, feeds, keyless }: Options 
     // The reply is worked out during the wait, so that it takes `latencyMs` and no longer.
     const latency = latencyMs && sleep(latencyMs);
     const given = typeof override === 'function' ? await override(call) : override;
-    const reply = typeof given === 'object' ? given : usualReply(call, sample);
+    const reply = typeof given === 'object' ? given : usualReply(call, usual);
     await latency;
     if (given && typeof given !== 'object') FAULTS[given](response, reply);
-    else sendSample(response, reply);
+    else sendDemoReply(response, reply);
   }
 
-  const { origin, environment, close } = await startSampleProviders({ feeds, answer });
+  const { origin, environment, close } = await startDemoProviders({ feeds, answer });
   const withoutKey = { TOMTOM_KEY: '', VALHALLA_URL: origin, OPEN_METEO_GEOCODING_URL: origin };
   return {
     origin,
@@ -86,7 +86,7 @@ export async function startProviders({ latencyMs = 0, feeds, keyless }: Options 
     /** Undoes `set` and `setPrice`, for one target or for all. */
     restore: (target?: Target) => void (target ? overrides.delete(target) : overrides.clear()),
     setPrice(symbol: string, price: number) {
-      overrides.set(`quotes:${symbol}`, ({ url }) => withPrice(sampleChart(url, true), price));
+      overrides.set(`quotes:${symbol}`, ({ url }) => withPrice(demoChart(url, true), price));
     },
     /** How many calls `target` has had, or all providers together. */
     calls: (target?: Target) => counts.get(target) ?? 0,

@@ -2,13 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { FEATURED } from '../src/assets/catalogue';
-import { startSampleProviders } from '../src/demo/providers';
+import { startDemoProviders } from '../src/demo/providers';
 import { MINUTE } from '../src/util/time';
 import { fakeClock, startBoard } from './harness';
 
 async function startDemo(t, now) {
   const clock = fakeClock(t, now);
-  const { environment, close } = await startSampleProviders();
+  const { environment, close } = await startDemoProviders();
   t.after(close);
   const { get } = await startBoard(t, { environment });
   return { clock, quotes: async (symbols) => (await get(`/quotes?symbols=${symbols}`)).body };

@@ -11,7 +11,7 @@ export const SEEDED = { seed: 20270106, numRuns: 200 };
 
 export const unix = (iso) => Date.parse(iso) / 1000;
 
-/** The server in this process, in front of sample providers. `log` collects what it warns of. */
+/** The server in this process, in front of demo providers. `log` collects what it warns of. */
 export async function startBoard(t, { environment = {}, webRoot = '/nowhere', ...options } = {}) {
   const providers = await startProviders(options);
   t.after(providers.close);

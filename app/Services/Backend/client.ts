@@ -1,4 +1,4 @@
-import { PARTIAL_HEADER, problemSchema, SAMPLE_HEADER } from '@morning-board/contract';
+import { PARTIAL_HEADER, problemSchema, DEMO_HEADER } from '@morning-board/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type * as z from 'zod/mini';
 
@@ -48,7 +48,7 @@ export async function callBackend(request: AxiosRequestConfig): Promise<AxiosRes
     .request({ ...request, baseURL, ...DEFAULTS })
     .catch(() => Promise.reject(new BackendError('unreachable')));
 
-  if (response.headers[SAMPLE_HEADER]) useDataSource.setState('sample', true);
+  if (response.headers[DEMO_HEADER]) useDataSource.setState('sample', true);
   else if (isJson(response) && response.status === 200) useDataSource.setState('live', true);
   // A read is filed under the source it was asked of; the switch makes its caller ask again.
   if (!request.method && askedOf !== getDataSource()) throw new BackendError('unreachable');

@@ -33,9 +33,9 @@ function drainOnSignal(app: FastifyInstance) {
   for (const signal of signals) process.on(signal, drain);
 }
 
-export async function serve(environment: Environment, isSample: boolean) {
+export async function serve(environment: Environment, isDemo: boolean) {
   const settings = readSettings(environment);
-  const app = await buildApp(settings, { webRoot: WEB_ROOT, isSample });
+  const app = await buildApp(settings, { webRoot: WEB_ROOT, isDemo });
   const { PORT: port, HOST: host } = settings;
   await app.listen({ port, host }).catch(({ code }: NodeJS.ErrnoException) => {
     throw new StartError(
@@ -47,5 +47,5 @@ export async function serve(environment: Environment, isSample: boolean) {
   drainOnSignal(app);
   keepHeapSmall();
   warmUp();
-  console.log(summary(settings, (app.server.address() as AddressInfo).port, isSample));
+  console.log(summary(settings, (app.server.address() as AddressInfo).port, isDemo));
 }

@@ -24,13 +24,13 @@ const DEMO_LINES = [
   'To go live, run `npm start -- --live` (installed: `morning-board --live`).',
 ];
 
-export function summary(settings: Settings, port: number, isSample: boolean) {
+export function summary(settings: Settings, port: number, isDemo: boolean) {
   const { HOST, tls } = settings;
   const isHere = ['127.0.0.1', '0.0.0.0', '::'].includes(HOST);
   const host = isHere ? 'localhost' : HOST.includes(':') ? `[${HOST}]` : HOST;
   return [
-    `Morning Board${isSample ? ' demo' : ''}: ${tls ? 'https' : 'http'}://${host}:${port}`,
-    ...(isSample ? DEMO_LINES : liveLines(settings)),
+    `Morning Board${isDemo ? ' demo' : ''}: ${tls ? 'https' : 'http'}://${host}:${port}`,
+    ...(isDemo ? DEMO_LINES : liveLines(settings)),
     ...(existsSync(WEB_ROOT) ? [] : ['The web app is not built, so only the API is served.']),
   ].join('\n');
 }
