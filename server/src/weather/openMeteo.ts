@@ -1,17 +1,34 @@
-import type { WeatherSnapshot } from '@morning-board/contract';
+import {
+  chanceInHour,
+  dateOfHour,
+  type ForecastHour,
+  hoursToJudge,
+  type WeatherSnapshot,
+} from '@morning-board/contract';
 import type { Point } from '@morning-board/contract/requests';
 import * as z from 'zod';
 
 import { CREDITS } from '../credits';
 import { urlAt, type Upstream } from '../upstream/client';
-import { DAY, dayIn, HOUR, SECOND, toIso, zoneNamed, type Zone } from '../util/time';
-import { describeSky } from './conditions';
+import { HOUR, SECOND, toIso, zoneNamed, type Zone } from '../util/time';
+import { conditionOf, skyOfHour } from './conditions';
+import { describeDays } from './days';
 
-const HOURS_AHEAD = 24;
+/** A forecast loaded one morning still has 12 hours to give on the next. */
+const HOURS_AHEAD = 36;
+
+/** Ten variables: one more would count as more than one call. Highs and lows come from the hours. */
+const VARIABLES = {
+  current: 'temperature_2m,weather_code,wind_speed_10m',
+  hourly:
+    'temperature_2m,apparent_temperature,precipitation_probability,weather_code,wind_speed_10m',
+  daily: 'sunrise,sunset',
+};
 
 const value = z.number().nullish();
-const series = z.array(z.number().nullable()).default([]);
-const times = z.array(z.number().transform((seconds) => seconds * SECOND));
+const seriesOf = (item: z.ZodType<number | null>) => z.array(item).default([]);
+const series = seriesOf(z.number().nullable());
+const unixTime = z.number().transform((seconds) => seconds * SECOND);
 
 const forecastSchema = z.object({
   timezone: z.string(),
@@ -19,19 +36,16 @@ const forecastSchema = z.object({
   current_units: z.object({ temperature_2m: z.literal('°C').optional() }).optional(),
   current: z.object({ temperature_2m: value, weather_code: value, wind_speed_10m: value }),
   hourly: z.object({
-    time: times,
+    time: z.array(unixTime),
     temperature_2m: series,
-    precipitation_probability: z
-      .array(z.number().min(0).max(100).nullable().catch(null))
-      .default([]),
+    apparent_temperature: series,
+    precipitation_probability: seriesOf(z.number().min(0).max(100).nullable().catch(null)),
     weather_code: series,
+    wind_speed_10m: series,
   }),
   daily: z.object({
-    time: times,
-    temperature_2m_max: series,
-    temperature_2m_min: series,
-    sunrise: series,
-    sunset: series,
+    sunrise: seriesOf(unixTime.nullable()),
+    sunset: seriesOf(unixTime.nullable()),
   }),
 });
 type Forecast = z.output<typeof forecastSchema>;
@@ -40,7 +54,9 @@ type Forecast = z.output<typeof forecastSchema>;
 const noDataSchema = z
   .union([
     z.object({ reason: z.string().regex(/no data/i) }),
-    z.object({ daily: z.object({ temperature_2m_max: z.array(z.null()).min(1) }) }),
+    z.object({
+      daily: z.object({ time: z.unknown().optional() }).catchall(z.array(z.null()).min(1)),
+    }),
   ])
   .transform(() => null);
 const replySchema = z.union([forecastSchema, noDataSchema]);
@@ -50,83 +66,78 @@ export type WeatherProvider = (place: Point) => Promise<WeatherSnapshot | null>;
 
 export function openMeteo(upstream: Upstream, origin: string, apikey?: string): WeatherProvider {
   return async (place) => {
-    // Ten variables: one more would count as more than one call.
     const url = urlAt(origin, '/v1/forecast', {
       latitude: String(place.lat),
       longitude: String(place.lon),
-      current: 'temperature_2m,weather_code,wind_speed_10m',
-      hourly: 'temperature_2m,precipitation_probability,weather_code',
-      daily: 'temperature_2m_max,temperature_2m_min,sunrise,sunset',
+      ...VARIABLES,
       timezone: 'auto',
       timeformat: 'unixtime',
+      // Near the date line, today's sunrise can be in yesterday's row.
+      past_days: '1',
       forecast_days: '3',
       apikey,
     });
     const forecast = await upstream.json(url, replySchema);
     if (!forecast) return null;
 
+    const { current, hourly, daily } = forecast;
     const now = Date.now();
-    const thisHour = forecast.hourly.time.findIndex((time) => time <= now && now < time + HOUR);
-    const currentTemp = forecast.current.temperature_2m ?? forecast.hourly.temperature_2m[thisHour];
+    const thisHour = hourly.time.findIndex((time) => time <= now && now < time + HOUR);
+    const currentTemp = current.temperature_2m ?? hourly.temperature_2m[thisHour];
     if (typeof currentTemp !== 'number') return null;
-    if (thisHour < 0) throw upstream.failure('sent a forecast for another day');
 
-    const zone = zoneNamed(forecast.timezone, forecast.utc_offset_seconds / 60);
+    const rowOffsetMin = forecast.utc_offset_seconds / 60;
+    const zone = zoneNamed(forecast.timezone, rowOffsetMin);
+    const allHours = readHours(forecast, zone, thisHour);
+    const running = allHours[thisHour];
+    if (!running) throw upstream.failure('sent a forecast for another day');
+
+    const hours = allHours.slice(thisHour, thisHour + HOURS_AHEAD);
+    const dates = [...new Set(hours.map(dateOfHour))];
+    const days = describeDays(dates, allHours, { ...daily, rowOffsetMin, zone });
+    const chances = hoursToJudge(hours).flatMap((hour) => chanceInHour(hour) ?? []);
+    const condition = conditionOf(current.weather_code);
     return {
       latitude: place.lat,
       longitude: place.lon,
       fetchedAt: toIso(now),
       currentTemp,
-      windKph: forecast.current.wind_speed_10m ?? null,
-      ...readDay(forecast, zone, dayIn(zone, now)),
-      ...readHours(forecast, zone, thisHour, dayIn(zone, now)),
+      feelsLike: feltAt(currentTemp, running),
+      ...days[0]?.day,
+      precipChancePct: chances.length ? Math.max(...chances) : null,
+      windKph: current.wind_speed_10m ?? running.windKph,
+      shortForecast: condition?.text ?? 'No forecast',
+      sky: condition?.sky,
+      hourly: hours,
+      daily: days.map(({ date, day }) => ({ date, ...day })),
       credit: CREDITS.openMeteo,
     };
   };
 }
 
-function readHours({ current, hourly }: Forecast, zone: Zone, thisHour: number, today: number) {
-  // An hour's chance and code describe the hour before it, so each hour reads the next row's.
-  const hours = hourly.time.slice(thisHour, thisHour + HOURS_AHEAD).map((time, ahead) => ({
-    time,
-    temp: hourly.temperature_2m[thisHour + ahead] ?? null,
-    chance: hourly.precipitation_probability[thisHour + ahead + 1] ?? null,
-    code: hourly.weather_code[thisHour + ahead + 1],
-    offset: zone(time),
-  }));
-  const restOfDay = hours.filter(({ time, offset }) => dayIn(() => offset, time) === today);
-  const chances = restOfDay.flatMap(({ chance }) => chance ?? []);
-  return {
-    precipChancePct: chances.length ? Math.max(...chances) : null,
-    ...describeSky(
-      current.weather_code,
-      restOfDay.map(({ code }) => code),
-    ),
-    hourly: hours.map(({ time, temp, chance, offset }) => ({
+function readHours({ current, hourly }: Forecast, zone: Zone, thisHour: number): ForecastHour[] {
+  const isFalling = conditionOf(current.weather_code)?.falls !== undefined;
+  return hourly.time.map((time, row) => {
+    const temp = hourly.temperature_2m[row] ?? null;
+    // What is falling now is certain. Other chances and codes describe the hour before their row.
+    const [chance = null, code] =
+      row === thisHour && isFalling
+        ? [100, current.weather_code]
+        : [hourly.precipitation_probability[row + 1], hourly.weather_code[row + 1]];
+    return {
       time: toIso(time),
       temp,
       precipChancePct: chance,
-      utcOffsetMin: offset,
-    })),
-  };
+      ...skyOfHour(code, chance, temp),
+      feelsLike: hourly.apparent_temperature[row] ?? null,
+      windKph: hourly.wind_speed_10m[row] ?? null,
+      utcOffsetMin: zone(time),
+    };
+  });
 }
 
-function readDay({ daily, utc_offset_seconds }: Forecast, zone: Zone, today: number) {
-  // Daily rows are cut with one offset throughout, whatever the clocks do meanwhile.
-  const row = daily.time.findIndex((time) => dayIn(() => utc_offset_seconds / 60, time) === today);
-  const temperatures = {
-    high: daily.temperature_2m_max[row] ?? null,
-    low: daily.temperature_2m_min[row] ?? null,
-  };
-  const [sunrise, sunset] = [daily.sunrise, daily.sunset].map((at) => (at[row] ?? 0) * SECOND);
-  const noSun = { ...temperatures, sunrise: null, sunset: null };
-  if (!sunrise || !sunset) return noSun;
-  if (sunrise === sunset) return { ...noSun, polar: 'night' as const };
-  if (sunset - sunrise >= DAY) return { ...noSun, polar: 'day' as const };
-  return {
-    ...temperatures,
-    sunrise: toIso(sunrise),
-    sunset: toIso(sunset),
-    sunriseUtcOffsetMin: zone(sunrise),
-  };
+/** Wind and damp take off as much now as they do in the running hour. */
+function feltAt(currentTemp: number, { temp, feelsLike }: ForecastHour) {
+  if (typeof temp !== 'number' || typeof feelsLike !== 'number') return null;
+  return Math.round((currentTemp + feelsLike - temp) * 10) / 10;
 }
