@@ -3,6 +3,7 @@ import { placesQuery } from '@morning-board/contract/requests';
 
 import { problems, type Api } from '../http/api';
 import { configured } from '../util/problem';
+import { tellApart } from './namesakes';
 import { MAX_SUGGESTIONS, type PlaceProvider } from './provider';
 
 export function placeRoutes(api: Api, provider: PlaceProvider | undefined) {
@@ -15,11 +16,6 @@ export function placeRoutes(api: Api, provider: PlaceProvider | undefined) {
   api.get('/places', { schema }, async ({ query }) => {
     const places = configured(provider, 'OPEN_METEO_GEOCODING_URL or TOMTOM_KEY');
     const found = await places.search(query.q.normalize().replace(/\s+/g, ' '));
-    // Two rows that read the same give the user nothing to choose by.
-    const isFirstOfItsText = (text: string, index: number) =>
-      text && found.findIndex(({ addressText }) => addressText === text) === index;
-    return found
-      .filter(({ addressText }, index) => isFirstOfItsText(addressText, index))
-      .slice(0, MAX_SUGGESTIONS);
+    return tellApart(found).slice(0, MAX_SUGGESTIONS);
   });
 }

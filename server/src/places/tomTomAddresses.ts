@@ -3,7 +3,7 @@ import * as z from 'zod';
 
 import { CREDITS } from '../credits';
 import { urlAt, type Upstream } from '../upstream/client';
-import { joinAddress, MAX_SUGGESTIONS, type PlaceProvider } from './provider';
+import { MAX_SUGGESTIONS, type PlaceProvider } from './provider';
 
 const optionalText = z.string().optional();
 const replySchema = z.object({
@@ -13,6 +13,10 @@ const replySchema = z.object({
       poi: z.object({ name: optionalText }).optional(),
       address: z.object({
         freeformAddress: optionalText,
+        municipalitySubdivision: optionalText,
+        countrySecondarySubdivision: optionalText,
+        countrySubdivision: optionalText,
+        postalCode: optionalText,
         country: optionalText,
       }),
       position: z.object({ lat: latitudeSchema, lon: longitudeSchema }),
@@ -32,12 +36,15 @@ export function tomTomAddresses(upstream: Upstream, origin: string, key: string)
       });
       const { results } = await upstream.json(url, replySchema);
       return results.map(({ type, poi, address, position }) => ({
-        addressText: joinAddress(
-          poi?.name,
-          address.freeformAddress,
-          // A town's name alone does not tell it from its namesakes.
-          type === 'Geography' ? address.country : undefined,
-        ),
+        name: [poi?.name, address.freeformAddress],
+        districts: [
+          address.countrySubdivision,
+          address.countrySecondarySubdivision,
+          address.municipalitySubdivision,
+          address.postalCode,
+        ],
+        // Unlike a street address, a town's name does not say which country it is in.
+        region: type === 'Geography' ? [address.country] : [],
         latitude: position.lat,
         longitude: position.lon,
       }));
