@@ -1,7 +1,7 @@
 // What the API accepts. Messages follow the field's name and never repeat its value.
 import * as z from 'zod';
 
-import { HISTORY_RANGES, MAX_WATCHED_ASSETS, timeOfDaySchema } from './replies';
+import { HISTORY_RANGES, MAX_WATCHED_ASSETS, timeOfDaySchema, TRAVEL_MODES } from './replies';
 
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
@@ -40,7 +40,29 @@ const idList = text(8000).toLowerCase().transform(splitList).prefault('');
 
 export const weatherQuery = z.object({ lat: degrees(90), lon: degrees(180) });
 
-export const routeQuery = z.object({ from: point, to: point });
+const moment = text(40)
+  .toUpperCase()
+  // A space may stand for the T, and a "+" that was not escaped arrives as one.
+  .transform((typed) => typed.replace(/^(.{10}) /, '$1T').replace(' ', '+'))
+  .transform((typed) => typed.replace(/(T\d\d:\d\d)(?!:)/, '$1:00'))
+  .pipe(
+    z.iso.datetime({
+      offset: true,
+      error: 'must be a date and time with a zone, such as 2027-01-06T09:00Z',
+    }),
+  )
+  .transform(Date.parse);
+
+export const routeQuery = z.object({
+  from: point,
+  to: point,
+  mode: text(40)
+    .toLowerCase()
+    .pipe(z.enum(TRAVEL_MODES, `must be one of ${TRAVEL_MODES.join(', ')}`))
+    .prefault('drive'),
+  arriveBy: moment.optional(),
+});
+export type RouteQuery = z.output<typeof routeQuery>;
 
 export const newsQuery = z
   .object({ categories: idList, sources: idList })

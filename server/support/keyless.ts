@@ -1,10 +1,15 @@
 // The two providers that stand in for TomTom when there is no key. The demo has a key.
+import type { Point } from '@morning-board/contract/requests';
+
 import { findDemoPlaces, freeFlowSeconds } from '../src/demo/roads';
 import type { DemoReply } from '../src/demo/wire';
 
 export function demoValhallaRoute(requestBody: string): DemoReply {
-  const { locations } = JSON.parse(requestBody) as { locations: { lat: number; lon: number }[] };
-  const time = freeFlowSeconds(locations.flatMap(({ lat, lon }) => [lat, lon]));
+  const { locations, costing } = JSON.parse(requestBody) as { locations: Point[]; costing: string };
+  const time = freeFlowSeconds(
+    locations.flatMap(({ lat, lon }) => [lat, lon]),
+    costing,
+  );
   return time
     ? { body: { trip: { summary: { time }, units: 'kilometers' } } }
     : { status: 400, body: { error_code: 442, error: 'No path could be found for input' } };

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { fakeClock, pick, startBoard } from './harness';
+import { fakeClock, pick, startBoard, unix } from './harness';
 
 const TRIP = '/route?from=51.44,-0.94&to=51.46, -1.01';
 const addresses = ({ body }) => body.map(({ addressText }) => addressText);
@@ -30,6 +30,83 @@ test("without a key, the drive is Valhalla's, and says that it has no traffic", 
   assert.match(body.credit.text, /OpenStreetMap/);
   const { locations, costing } = JSON.parse(providers.lastCall('route').body);
   assert.deepEqual([costing, ...pick(locations[1], 'lat', 'lon')], ['auto', 51.46, -1.01]);
+});
+
+test('the typical time comes with a drive, and a departure is predicted apart from it', async (t) => {
+  fakeClock(t, '2026-07-06T05:00Z');
+  const { providers, get } = await startBoard(t);
+  const asked = [];
+  providers.set('route', ({ url: { searchParams } }) => {
+    asked.push([searchParams.get('computeTravelTimeFor'), searchParams.get('arriveAt')]);
+    const summary = searchParams.has('arriveAt')
+      ? { travelTimeInSeconds: 2700, departureTime: '2026-07-06T08:15:00+01:00' }
+      : { travelTimeInSeconds: 1500, historicTrafficTravelTimeInSeconds: 1200 };
+    return { body: { routes: [{ summary }] } };
+  });
+  const { body } = await get(`${TRIP}&arriveBy=2026-07-06T09:00:00%2B01:00`);
+  assert.deepEqual(pick(body, 'durationSec', 'typicalSec', 'departAt'), [
+    1500,
+    1200,
+    '2026-07-06T07:15:00.000Z',
+  ]);
+  assert.deepEqual(asked.sort(), [
+    [null, '2026-07-06T08:00:00Z'],
+    ['all', null],
+  ]);
+});
+
+test('an arrival in the past, or a refused prediction, still gives the drive now', async (t) => {
+  fakeClock(t, '2026-07-06T10:00Z');
+  const { providers, get } = await startBoard(t);
+  providers.set('route', ({ url }) =>
+    url.searchParams.has('arriveAt')
+      ? { status: 400, body: { detailedError: { code: 'BAD_INPUT' } } }
+      : { body: { routes: [{ summary: { travelTimeInSeconds: 900 } }] } },
+  );
+  for (const [time, calls] of [
+    ['09:00', 1],
+    ['11:00', 3],
+  ]) {
+    const { body } = await get(`${TRIP}&arriveBy=2026-07-06T${time}Z`);
+    assert.deepEqual([body.durationSec, body.departAt, providers.calls()], [900, undefined, calls]);
+  }
+});
+
+for (const keyless of [false, true]) {
+  test(`${keyless ? 'Valhalla' : 'TomTom'} times a ride and a walk, with no traffic`, async (t) => {
+    const environment = { VALHALLA_CALLS_PER_SECOND: '50' };
+    const { providers, get } = await startBoard(t, { keyless, environment });
+    for (const [mode, vehicle] of [
+      ['bike', 'bicycle'],
+      ['%20Walk', 'pedestrian'],
+    ]) {
+      const { body } = await get(`${TRIP}&mode=${mode}&arriveBy=2099-01-01T09:00Z`);
+      const call = providers.lastCall('route');
+      assert.equal(
+        keyless ? JSON.parse(call.body).costing : call.url.searchParams.get('travelMode'),
+        vehicle,
+      );
+      assert.deepEqual(pick(body, 'liveTraffic', 'typicalSec'), [false, undefined]);
+      assert.equal(unix('2099-01-01T09:00Z') - unix(body.departAt), body.durationSec);
+    }
+    assert.equal(providers.calls(), 2);
+  });
+}
+
+test('an arrival is read however it is spelt, or refused by name', async (t) => {
+  const { get } = await startBoard(t, { environment: { TOMTOM_CALLS_PER_SECOND: '50' } });
+  for (const typed of [
+    '2099-01-01t08:00z',
+    '2099-01-01 09:00:00+01:00',
+    '2099-01-01T03:00-05:00',
+  ]) {
+    const { body } = await get(`${TRIP}&mode=walk&arriveBy=${typed}`);
+    assert.equal(unix(body.departAt) + body.durationSec, unix('2099-01-01T08:00Z'));
+  }
+  for (const bad of ['arriveBy=09:00', 'arriveBy=2099-01-01T09:00', 'mode=bus']) {
+    const { status, body } = await get(`${TRIP}&${bad}`);
+    assert.deepEqual([status, body.message.split(' must')[0]], [400, bad.split('=')[0]]);
+  }
 });
 
 for (const [keyless, body, status] of [
@@ -109,6 +186,83 @@ test('towns are ranked by what follows the comma, then by name', async (t) => {
   ]);
   assert.equal(reply.body[0].longitude, 0);
   assert.equal(providers.lastCall('places').url.searchParams.get('name'), 'london');
+});
+
+/** A town search that, like the real one, matches only the start of a name. */
+async function searchAmong(t, towns) {
+  const { providers, get } = await startBoard(t, { keyless: true });
+  providers.set('places', ({ url }) => {
+    const typed = url.searchParams.get('name').toLowerCase();
+    const results = towns
+      .map((town, row) => ({ latitude: 40 + row, longitude: 10, feature_code: 'PPL', ...town }))
+      .filter(({ name }) => name.toLowerCase().startsWith(typed));
+    return { body: { generationtime_ms: 1, ...(results.length > 0 && { results }) } };
+  });
+  return async (text) => addresses(await get(`/places?q=${encodeURIComponent(text)}`));
+}
+
+test('namesakes each get a row that tells them apart, and a district picks one', async (t) => {
+  const hausen = { name: 'Hausen', admin1: 'Bavaria', country: 'Germany', admin4: 'Hausen' };
+  const search = await searchAmong(t, [
+    { ...hausen, admin2: 'Lower Franconia', admin3: 'Landkreis Miltenberg' },
+    { ...hausen, admin2: 'Lower Franconia', admin3: 'Landkreis Rhön-Grabfeld' },
+    { ...hausen, admin2: 'Lower Bavaria', admin3: 'Landkreis Kelheim' },
+    { ...hausen, feature_code: 'ADM4', latitude: 42.001 },
+    { ...hausen, admin2: 'Swabia' },
+    { ...hausen, admin2: 'Swabia' },
+  ]);
+  assert.deepEqual(await search('Hausen'), [
+    'Hausen, Landkreis Miltenberg, Bavaria, Germany',
+    'Hausen, Landkreis Rhön-Grabfeld, Bavaria, Germany',
+    'Hausen, Lower Bavaria, Bavaria, Germany',
+    'Hausen, Swabia, Bavaria, Germany (44.000, 10.000)',
+    'Hausen, Swabia, Bavaria, Germany (45.000, 10.000)',
+  ]);
+  for (const text of ['Hausen, Kelheim', 'hausen kelheim']) {
+    assert.equal((await search(text))[0], 'Hausen, Landkreis Kelheim, Bavaria, Germany');
+  }
+});
+
+test('a region needs no comma, and a street is not taken for one', async (t) => {
+  const inUs = (name, admin1) => ({ name, admin1, country: 'United States', country_code: 'US' });
+  const search = await searchAmong(t, [
+    inUs('Daytona Beach', 'Florida'),
+    inUs('Dayton', 'Texas'),
+    inUs('Dayton', 'Ohio'),
+    inUs('Charleston', 'South Carolina'),
+    inUs('Charleston', 'West Virginia'),
+    inUs('New York', 'New York'),
+  ]);
+  for (const [text, first] of [
+    ['Dayton Ohio', 'Dayton, Ohio, United States'],
+    [' dayton  OH ', 'Dayton, Ohio, United States'],
+    ['Dayton Ohio, USA', 'Dayton, Ohio, United States'],
+    ['Dayton TX', 'Dayton, Texas, United States'],
+    ['Charleston West Virginia USA', 'Charleston, West Virginia, United States'],
+    ['New York NY', 'New York, United States'],
+    ['Dayton Street', undefined],
+  ]) {
+    assert.equal((await search(text))[0], first, text);
+  }
+});
+
+test("TomTom's namesakes are told apart too", async (t) => {
+  const { providers, get } = await startBoard(t);
+  const results = ['Kelheim', 'Forchheim'].map((district, lat) => ({
+    type: 'Geography',
+    address: {
+      freeformAddress: 'Hausen',
+      countrySubdivision: 'Bayern',
+      countrySecondarySubdivision: district,
+      country: 'Deutschland',
+    },
+    position: { lat, lon: 11 },
+  }));
+  providers.set('places', { body: { results } });
+  assert.deepEqual(addresses(await get('/places?q=Hausen')), [
+    'Hausen, Kelheim, Deutschland',
+    'Hausen, Forchheim, Deutschland',
+  ]);
 });
 
 for (const [keyless, placeSearch] of [

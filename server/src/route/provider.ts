@@ -1,5 +1,5 @@
 import type { Route } from '@morning-board/contract';
-import type { Point } from '@morning-board/contract/requests';
+import type { RouteQuery } from '@morning-board/contract/requests';
 
-/** Resolves with null when no road joins the two points. */
-export type RouteProvider = (from: Point, to: Point) => Promise<Route | null>;
+/** Resolves with null when no way joins the two points. */
+export type RouteProvider = (trip: RouteQuery) => Promise<Route | null>;

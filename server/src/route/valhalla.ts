@@ -4,6 +4,7 @@ import { CREDITS } from '../credits';
 import { urlAt, type Upstream } from '../upstream/client';
 import type { RouteProvider } from './provider';
 
+const COSTINGS = { drive: 'auto', bike: 'bicycle', walk: 'pedestrian' };
 /** Too far, unconnected regions, no road nearby, no path. */
 const NO_ROUTE_CODES = [154, 170, 171, 442];
 /** By default a point snaps to a road up to 35 km away, which would time another trip. */
@@ -15,12 +16,12 @@ const replySchema = z.union([
 ]);
 
 export function valhalla(upstream: Upstream, origin: string): RouteProvider {
-  return async (from, to) => {
+  return async ({ from, to, mode }) => {
     const reply = await upstream.json(urlAt(origin, '/route', {}), replySchema, {
       headers: { 'content-type': 'application/json', 'x-client-id': 'morning-board' },
       body: {
         locations: [from, to].map((point) => ({ ...point, search_cutoff: MAX_METRES_TO_ROAD })),
-        costing: 'auto',
+        costing: COSTINGS[mode],
         directions_type: 'none',
       },
     });
