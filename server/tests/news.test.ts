@@ -132,6 +132,22 @@ test('a broken, refusing or oversized feed costs only itself', async (t) => {
   assert.deepEqual(publishers(await get(WORLD)), ['Sample Feed 0']);
 });
 
+test('a reply says when a feed failed with nothing to stand in for it', async (t) => {
+  const clock = fakeClock(t);
+  const { providers, get } = await withFeeds(t, 2);
+  const read = async () => {
+    clock.advance(10 * MINUTE);
+    const { headers, body } = await get(WORLD);
+    return [headers['x-failed'], [...new Set(body.map(({ sourceId }) => sourceId))].sort()];
+  };
+  providers.set('news:feed-1', 500);
+  assert.deepEqual(await read(), ['1', ['feed-0']]);
+  providers.restore();
+  assert.deepEqual(await read(), [undefined, ['feed-0', 'feed-1']]);
+  providers.set('news:feed-1', 500);
+  assert.deepEqual(await read(), [undefined, ['feed-0', 'feed-1']]);
+});
+
 test('a feed with no items is an empty list, not an error', async (t) => {
   const { providers, get } = await withFeeds(t, 1);
   providers.set('news', { body: rss() });

@@ -30,6 +30,7 @@ function newest(items: FeedItem[], { id, name, category }: FeedSource) {
     byUrl.set(url, {
       id: shortHash(id + url),
       title,
+      sourceId: id,
       sourceName: name,
       category,
       url,

@@ -1,4 +1,9 @@
-import { headlinesSchema, newsSourcesSchema, PARTIAL_HEADER } from '@morning-board/contract';
+import {
+  FAILED_HEADER,
+  headlinesSchema,
+  newsSourcesSchema,
+  PARTIAL_HEADER,
+} from '@morning-board/contract';
 import { newsQuery } from '@morning-board/contract/requests';
 
 import { freshnessOf } from '../cache/reading';
@@ -30,6 +35,7 @@ export function newsRoutes(api: Api, settings: Settings, { cache, bodies }: Shar
       throw new Problem(timedOut ? 504 : 502, 'None of the news sources could be read.');
     }
     if (readings.some(({ late }) => late)) reply.header(PARTIAL_HEADER, '1');
+    if (readings.some(({ good, failure }) => failure && !good)) reply.header(FAILED_HEADER, '1');
 
     bodies.send(reply, `news:${query.categories}:${query.sources}`, readings, () =>
       readings
