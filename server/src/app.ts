@@ -6,6 +6,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import * as z from 'zod';
 
 import { version } from '../package.json';
 import { assetRoutes } from './assets/routes';
@@ -104,9 +105,10 @@ export async function buildApp(settings: Settings, { webRoot, isDemo }: AppOptio
       assetRoutes(limited, shared);
       placeRoutes(limited, providers.places);
       pushRoutes(limited, redis ? devicesInRedis(redis) : devicesInMemory());
-      limited.get('/openapi.json', { schema: { hide: true } }, (_request, reply) =>
-        shared.bodies.send(reply, 'openapi', [], () => scope.swagger()),
-      );
+      const hidden = { hide: true, response: { 200: z.unknown() } };
+      limited.get('/openapi.json', { schema: hidden }, (_request, reply) => {
+        shared.bodies.send(reply, 'openapi', [], () => scope.swagger());
+      });
     });
   });
   await app.register(webApp, { root: webRoot });

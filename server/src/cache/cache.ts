@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import type { $ZodType } from 'zod/v4/core';
 
 import { warnOfBug } from '../util/log';
 import { Problem } from '../util/problem';
@@ -14,6 +15,8 @@ const MAX_RETRY_MS = 30 * SECOND;
 /** Something that is the same for every user, and how to get it. */
 export interface Resource<Value> {
   key: string;
+  /** Checks a value that comes from Redis, and drops the fields that it does not name. */
+  schema?: $ZodType<Value>;
   /** How long the last good value may stand in for a provider that fails. */
   keepMs: number;
   load(lastGood: Value | undefined): Promise<{ value: Value; freshMs: number }>;

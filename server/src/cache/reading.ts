@@ -28,6 +28,6 @@ export function valueOf<Value>({ good, failure }: Reading<Value>) {
 
 /** The fields that tell a client how old a value is. */
 export const freshnessOf = ({ good, failure, late }: Reading<unknown>) => ({
-  fetchedAt: good && toIso(good.fetchedAt),
+  ...(good && { fetchedAt: toIso(good.fetchedAt) }),
   stale: failure || late ? true : undefined,
 });

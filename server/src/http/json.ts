@@ -1,11 +1,27 @@
-import type { FastifyReply } from 'fastify';
+import type { FastifyReply, RawServerDefault, RouteGenericInterface } from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LRUCache } from 'lru-cache';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { gzipSync } from 'node:zlib';
+import type { $ZodType, output } from 'zod/v4/core';
 
 import { MINUTE } from '../util/time';
 
 const MIN_GZIP_BYTES = 512;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+type Described = { response: { 200: $ZodType } };
+
+/** The reply of a route that has this schema. */
+type ReplyOf<Schema extends Described> = FastifyReply<
+  RouteGenericInterface,
+  RawServerDefault,
+  IncomingMessage,
+  ServerResponse,
+  unknown,
+  Schema,
+  ZodTypeProvider
+>;
 
 interface Body {
   inputs: readonly unknown[];
@@ -25,7 +41,14 @@ export class SharedBodies {
   });
 
   /** `build` runs again only when `key` is new or one of `inputs` is another object. */
-  send(reply: FastifyReply, key: string, inputs: readonly unknown[], build: () => unknown) {
+  send<Schema extends Described>(
+    typedReply: ReplyOf<Schema>,
+    key: string,
+    inputs: readonly unknown[],
+    build: () => output<Schema['response'][200]>,
+  ) {
+    // From here on the body is text, which the schema does not describe.
+    const reply = typedReply as unknown as FastifyReply;
     let body = this.#bodies.get(key);
     if (!body?.inputs.every((input, index) => input === inputs[index])) {
       body = { inputs, json: JSON.stringify(build()) };
