@@ -4,7 +4,8 @@ import { test } from 'node:test';
 
 import { readFeedDate } from '../src/news/dates';
 import { readFeed } from '../src/news/parseFeed';
-import { stripMarkup, toHeadline } from '../src/news/titles';
+import { stripMarkup } from '../src/news/titles';
+import { cleanText } from '../src/util/text';
 import { item, rss } from './feeds';
 import { SEEDED } from './harness';
 
@@ -91,7 +92,7 @@ test('items with no title, no web link or no readable date are left out', () => 
 test('any title becomes one line of at most 200 whole characters', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'grapheme', maxLength: 400, size: 'max' }), (text) => {
-      const title = toHeadline(stripMarkup(text));
+      const title = cleanText(stripMarkup(text));
       return title.length <= 200 && title.isWellFormed() && !/\p{Cc}|^\s|\s$/u.test(title);
     }),
     SEEDED,

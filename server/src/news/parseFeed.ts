@@ -1,9 +1,11 @@
+import { MAX_TITLE_LENGTH } from '@morning-board/contract';
 import { decodeBuffer } from 'encoding-sniffer';
 import { parseFeed } from 'feedsmith';
 import { isUtf8 } from 'node:buffer';
 
+import { cleanText } from '../util/text';
 import { readFeedDate } from './dates';
-import { stripMarkup, toHeadline } from './titles';
+import { stripMarkup } from './titles';
 
 const MAX_URL_LENGTH = 2000;
 
@@ -88,7 +90,7 @@ export function readFeed(bytes: Buffer, feedUrl: string, contentType = ''): Feed
   const feedBase = webUrl(base, feedUrl) ?? feedUrl;
 
   return items.flatMap(({ title: written = '', isPlainText, base, links, dates }) => {
-    const title = toHeadline(isPlainText ? written : stripMarkup(written));
+    const title = cleanText(isPlainText ? written : stripMarkup(written), MAX_TITLE_LENGTH);
     const itemBase = webUrl(base, feedBase) ?? feedBase;
     const url = links.map((link) => webUrl(link, itemBase)).find(Boolean);
     const time = dates.map((date) => (date ? readFeedDate(date) : undefined)).find(Boolean);

@@ -1,4 +1,3 @@
-import { MAX_TITLE_LENGTH } from '@morning-board/contract';
 import { decodeHTMLStrict } from 'entities/decode';
 
 /** Room for any markup round a title of full length; it bounds the patterns' work. */
@@ -13,20 +12,8 @@ const INLINE = element(
     'strong|sub|sup|svg|time|tt|u|var|wbr',
 );
 const UNSEEN = /<(script|style)\b[^<>]*>.*?<\/\1\s*>|<!--.*?-->/gis;
-/** Controls, stray byte-order marks, and overrides that would reverse the text beside a title. */
-const INVISIBLE = /[^\P{Cc}\s]|[\u00ad\u200b\ufeff\u202a-\u202e]/gu;
-
-const graphemes = new Intl.Segmenter();
 
 export const stripMarkup = (html: string) =>
   decodeHTMLStrict(
     html.slice(0, MAX_MARKUP_LENGTH).replace(UNSEEN, '').replace(BLOCK, ' ').replace(INLINE, ''),
   );
-
-/** One line that fits a headline, cut between characters as a reader sees them. */
-export function toHeadline(text: string) {
-  const line = text.replace(INVISIBLE, '').replace(/\s+/g, ' ').trim();
-  if (line.length <= MAX_TITLE_LENGTH) return line;
-  const cut = graphemes.segment(line).containing(MAX_TITLE_LENGTH - 1)?.index;
-  return `${line.slice(0, cut).trimEnd()}…`;
-}

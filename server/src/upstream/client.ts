@@ -5,6 +5,7 @@ import type * as z from 'zod';
 import { isLoopback, isPrivateInTransit } from '../util/addresses';
 import { warn } from '../util/log';
 import { Problem } from '../util/problem';
+import { cleanTexts } from '../util/text';
 import { MINUTE, SECOND } from '../util/time';
 import { Pace, type Rate } from './pace';
 import { ACCEPTED_ENCODINGS, readBody, send } from './transport';
@@ -75,7 +76,7 @@ export class Upstream {
   async json<Schema extends z.ZodType>(url: URL, schema: Schema, call?: Call) {
     const { status, body } = await this.request(url, call);
     try {
-      return schema.parse(JSON.parse(body.toString()));
+      return schema.parse(cleanTexts(JSON.parse(body.toString())));
     } catch {
       throw status >= 300 ? this.refusal(status) : this.failure('sent an unreadable reply');
     }
