@@ -9,6 +9,7 @@ import {
   launch,
   leaveFor,
   pullToRefresh,
+  restart,
   setUpBoard,
   tap,
   tile,
@@ -63,13 +64,16 @@ test('two occurrences of a series are two rows, and a finished one is marked', a
 });
 
 test('six rows show, and only live events of visible calendars count as more', async () => {
-  const me = Platform.OS === 'ios' ? { isCurrentUser: true } : { email: 'Me@example.com' };
+  const me = { isCurrentUser: true, email: 'Me@example.com' };
   const guest = { email: 'guest@example.com' };
   phone.calendars.push({ id: 'hidden', isVisible: false });
   await openCalendar([
     calendarEvent('Cancelled', at('08:00'), { status: 'canceled' }),
     calendarEvent('Declined', at('08:00'), { attendees: [{ ...me, status: 'declined' }] }),
-    calendarEvent('Hidden', at('08:00'), { calendarId: 'hidden' }),
+    // Only Android tells an app which calendars are hidden.
+    ...(Platform.OS === 'android'
+      ? [calendarEvent('Hidden', at('08:00'), { calendarId: 'hidden' })]
+      : []),
     calendarEvent('Guest declined', at('08:00'), { attendees: [{ ...guest, status: 'declined' }] }),
     calendarEvent('', at('08:30'), { getAttendees: () => Promise.reject(new Error('Gone')) }),
     ...[10, 11, 12, 13, 14, 15].map((hour) => calendarEvent(`Lesson ${hour}`, at(`${hour}:00`))),
@@ -81,6 +85,21 @@ test('six rows show, and only live events of visible calendars count as more', a
   ]);
   expect(rows()).toHaveLength(6);
   expect(card('calendar')).toContain('+2 more');
+});
+
+test.each(['fa-IR', 'bn-BD', 'ar-EG', 'mr-IN', 'my-MM'])('dates are read in %s', async (tag) => {
+  phone.locale.languageTag = tag;
+  await openCalendar([allDayEvent('Bins', '2026-03-10'), calendarEvent('Dentist', at('19:47'))]);
+  expect(rows()).toEqual(['All day, Bins', '19:47, Dentist']);
+});
+
+test('an unreadable event costs only itself, and does not pass for a free day', async () => {
+  const broken = { ...calendarEvent('Broken', at('09:00')), startDate: null };
+  await openCalendar([broken, calendarEvent('Dentist', at('13:00'))]);
+  expect(rows()).toEqual(['13:00, Dentist']);
+  phone.events = [broken];
+  await restart();
+  expect(card('calendar')).not.toContain('Nothing on today');
 });
 
 test("an event has its calendar's colour", async () => {

@@ -20,15 +20,15 @@ function listen(listeners, listener) {
 
 const accessTo = (what) => ({
   granted: phone.access[what] === 'granted',
-  canAskAgain: phone.access[what] === 'undetermined',
+  canAskAgain: ['undetermined', 'granted'].includes(phone.access[what]),
 });
 
 function prompt(what) {
-  if (phone.access[what] === 'undetermined') {
-    record('prompt', what);
-    phone.access[what] = phone.answer;
-  }
-  return accessTo(what);
+  if (phone.access[what] !== 'undetermined') return accessTo(what);
+  record('prompt', what);
+  phone.access[what] = phone.answer;
+  // Android stops asking only after a second refusal.
+  return { ...accessTo(what), canAskAgain: isAndroid || accessTo(what).granted };
 }
 
 function demandAccess(what) {
@@ -95,22 +95,46 @@ export const location = {
 /** On Android, Expo's permission calls also demand write access, which the app never has. */
 const unlessAndroid = (call) => (isAndroid ? async () => ({ granted: false }) : call);
 
+/** Android formats a date in the phone's locale, and iOS in a fixed one. */
+function nativeDate(date) {
+  if (!isAndroid || !date) return date;
+  const digits = new Intl.NumberFormat(phone.locale.languageTag ?? 'en');
+  return date.replace(/\d/g, (digit) => digits.format(digit));
+}
+
+const nativeCalendar = ({ ownerAccount = null, isVisible = true, color = null, ...calendar }) => ({
+  ...calendar,
+  color,
+  ...(isAndroid && { ownerAccount, isVisible }),
+});
+
+const nativeAttendee = ({ status, email = null, isCurrentUser = false }) =>
+  isAndroid ? { status, email } : { status, isCurrentUser, url: `mailto:${email}` };
+
+const nativeEvent = ({ attendees = [], status, startDate, endDate, ...event }) => ({
+  getAttendees: async () => attendees.map(nativeAttendee),
+  status: /^cancell?ed$/.test(status) ? (isAndroid ? 'canceled' : 'cancelled') : status,
+  startDate: nativeDate(startDate),
+  endDate: nativeDate(endDate),
+  ...event,
+});
+
 export const calendar = {
   AttendeeStatus: { DECLINED: 'declined' },
   EntityTypes: { EVENT: 'event' },
-  EventStatus: { CANCELED: 'canceled' },
   getCalendarPermissions: unlessAndroid(check('calendar')),
   requestCalendarPermissions: unlessAndroid(async () => prompt('calendar')),
   async getCalendars() {
     if (phone.access.calendar !== 'writeOnly') demandAccess('calendar');
-    return phone.calendars;
+    // iOS does not say which calendars are hidden.
+    return phone.calendars.map(nativeCalendar);
   },
   async listEvents(calendars, start, end) {
     demandAccess('calendar');
     return phone.events
       .filter(({ calendarId }) => calendars.some(({ id }) => id === calendarId))
-      .filter(({ startDate, endDate }) => new Date(startDate) <= end && new Date(endDate) >= start)
-      .map(({ attendees = [], ...event }) => ({ getAttendees: async () => attendees, ...event }));
+      .filter(({ startDate, endDate }) => !(new Date(startDate) > end || new Date(endDate) < start))
+      .map(nativeEvent);
   },
 };
 
