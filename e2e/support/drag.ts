@@ -25,6 +25,43 @@ export async function carry(
   await nextFrames(page);
 }
 
+/** Carries a row onto another's place, resting at the screen's edge for as long as it must scroll. */
+export async function carryToRow(
+  page: Page,
+  pointer: Pointer,
+  list: string,
+  key: string,
+  targetKey: string,
+) {
+  const row = (name: string) => page.getByTestId(`${list}-row-${name}`);
+  const handle = page.getByTestId(`${list}-handle-${key}`);
+  let at = await centreOf(handle);
+  const scroller = await handle.evaluateHandle((element) => {
+    let parent = element.parentElement;
+    while (parent && getComputedStyle(parent).overflowY !== 'auto') parent = parent.parentElement;
+    return parent ?? element;
+  });
+  const view = () =>
+    scroller.evaluate((element) => {
+      const { top, bottom } = element.getBoundingClientRect();
+      return { top, bottom, scrolled: element.scrollTop };
+    });
+  const topOf = async (name: string) => (await row(name).boundingBox())?.y ?? NaN;
+  const place = at.y + (await view()).scrolled + (await topOf(targetKey)) - (await topOf(key));
+
+  await pointer.down(at);
+  await expect(lifted(page)).toHaveCount(1);
+  await expect(async () => {
+    const { top, bottom, scrolled } = await view();
+    const y = Math.min(bottom - 4, Math.max(top + 4, place - scrolled));
+    await glide(pointer, at, { y: y - at.y }, 3);
+    at = { ...at, y };
+    await nextFrames(page);
+    await nextFrames(page);
+    expect([y + scrolled, (await view()).scrolled]).toEqual([expect.closeTo(place), scrolled]);
+  }).toPass({ intervals: [0], timeout: 30_000 });
+}
+
 export async function dragRow(...carried: Parameters<typeof carry>) {
   const [page, pointer] = carried;
   await carry(...carried);

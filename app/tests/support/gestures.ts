@@ -70,7 +70,9 @@ function layOutList(rows) {
     View.prototype.measureLayout.mockImplementationOnce((_parent, report) =>
       report(0, index * ROW_HEIGHT, 370, ROW_HEIGHT),
     );
-    layOut(row, 370, ROW_HEIGHT);
+    const slot = closest(row, ({ props }) => props.onLayout);
+    const cell = closest(slot.parent, ({ props }) => props.onLayout && props.pointerEvents);
+    [slot, cell].forEach((view) => layOut(view, 370, ROW_HEIGHT));
   });
   fireEvent(rows[0], 'contentSizeChange', 370, 800);
   layOut(
