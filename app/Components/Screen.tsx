@@ -1,20 +1,50 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MAX_COLUMN_WIDTH } from '@Constants/metrics';
 import { themedStyles } from '@Hooks/useTheme';
+import { useNotices } from '@Services/notices';
+import { useSheet } from '@Services/sheets';
+
+import { deferred } from './deferred';
+
+const NoticeBar = deferred(async () => (await import('./NoticeBar')).NoticeBar, {
+  Meanwhile: () => null,
+});
+
+interface ScreenProps {
+  children: ReactNode;
+  /** Stays at the foot, where no notice moves it. */
+  footer?: ReactNode;
+}
 
 /** The centred column of a screen, clear of the status bar and the keyboard. */
-export function Screen({ children }: { children: ReactNode }) {
+export function Screen({ children, footer }: ScreenProps) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View role="main" style={[styles.column, { paddingTop: top }]}>
         {children}
+        <NoticeRoom clearance={footer ? 0 : bottom} />
+        {footer}
       </View>
     </KeyboardAvoidingView>
+  );
+}
+
+/** A notice takes room from the screen instead of lying on it, so it covers no control. */
+function NoticeRoom({ clearance }: { clearance: number }) {
+  const inFront = useIsFocused();
+  const underSheet = useSheet((sheet) => sheet !== undefined);
+  const anyNotice = useNotices((notices) => notices.length > 0);
+  if (!anyNotice || !inFront || underSheet) return null;
+  return (
+    <View style={{ paddingBottom: clearance }}>
+      <NoticeBar />
+    </View>
   );
 }
 

@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { CARD_PADDING, RADIUS } from '@Constants/metrics';
 import { TEXT_VARIANTS } from '@Constants/typography';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { rememberTap, type Tap, tapOf } from '@Services/taps';
 
 import { IconButton } from './Buttons';
 import { Icon } from './Icon';
@@ -20,8 +21,24 @@ interface SearchFieldProps {
 export function SearchField({ label, text, onChange }: SearchFieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const touch = useRef<Tap>(undefined);
+
+  function focus() {
+    setFocused(true);
+    // The rising keyboard pushes other controls under the finger.
+    if (touch.current) rememberTap(touch.current);
+  }
+
+  function blur() {
+    setFocused(false);
+    touch.current = undefined;
+  }
+
   return (
-    <Row style={[styles.field, focused && styles.focused]}>
+    <Row
+      onTouchStart={(event) => (touch.current = tapOf(event))}
+      style={[styles.field, focused && styles.focused]}
+    >
       <Icon name="search" tone="muted" />
       <TextInput
         aria-label={label}
@@ -29,8 +46,8 @@ export function SearchField({ label, text, onChange }: SearchFieldProps) {
         placeholderTextColor={useTheme().colors.muted}
         value={text}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocus={focus}
+        onBlur={blur}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,9 +1,11 @@
 import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetScrollView,
+  useBottomSheet,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,25 +14,54 @@ import { themedStyles } from '@Hooks/useTheme';
 import { onBackRequest } from '@Services/Device/backRequest';
 import { closeSheet, type Sheet, useSheet } from '@Services/sheets';
 
+import { NoticeBar } from './NoticeBar';
+import { TapShield } from './TapShield';
 import { Touchable } from './Touchable';
 
 const SLIDE = { duration: 240 };
+/** So much of the backdrop stays in reach above the tallest sheet. */
+const HEADROOM = 56;
 const DRAG_SLOP: [number, number] = [-12, 12];
 
-const Backdrop = (props: BottomSheetBackdropProps) => (
-  <BottomSheetBackdrop
-    {...props}
-    appearsOnIndex={0}
-    disappearsOnIndex={-1}
-    opacity={0.6}
-    accessibilityLabel="Close"
-    accessibilityHint="Closes the sheet"
-  />
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { close } = useBottomSheet();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+      pressBehavior="none"
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+    >
+      <Touchable aria-label="Close" onPress={close} style={StyleSheet.absoluteFill} />
+    </BottomSheetBackdrop>
+  );
+}
+
+const Background = ({ style }: BottomSheetBackgroundProps) => (
+  <View style={[style, useStyles().sheet]} />
 );
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label="Close sheet" onPress={useBottomSheet().close} style={styles.handle}>
+      <View style={styles.grip} />
+    </Touchable>
+  );
+}
 
 export function SheetHost() {
   const sheet = useSheet();
-  return sheet && <OpenSheet key={sheet.title} {...sheet} />;
+  return (
+    <>
+      {sheet && <OpenSheet key={sheet.title} {...sheet} />}
+      <TapShield />
+    </>
+  );
 }
 
 function OpenSheet({ title, content }: Sheet) {
@@ -38,6 +69,7 @@ function OpenSheet({ title, content }: Sheet) {
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [noticeHeight, setNoticeHeight] = useState(0);
   const slideAway = () => sheet.current?.close();
   useEffect(() => onBackRequest(slideAway), []);
 
@@ -58,21 +90,24 @@ function OpenSheet({ title, content }: Sheet) {
         activeOffsetY={DRAG_SLOP}
         failOffsetX={DRAG_SLOP}
         animationConfigs={SLIDE}
-        maxDynamicContentSize={height - top - 56}
+        maxDynamicContentSize={height - top - Math.max(HEADROOM, noticeHeight)}
         onClose={closeSheet}
         backdropComponent={Backdrop}
-        backgroundComponent={({ style }) => <View style={[style, styles.sheet]} />}
-        handleComponent={() => (
-          <Touchable aria-label="Close sheet" onPress={slideAway} style={styles.handle}>
-            <View style={styles.grip} />
-          </Touchable>
-        )}
+        backgroundComponent={Background}
+        handleComponent={Handle}
         style={{ marginHorizontal: Math.max(0, width - MAX_COLUMN_WIDTH) / 2 }}
       >
         <BottomSheetScrollView showsVerticalScrollIndicator={false}>
           <View style={[styles.content, { paddingBottom: bottom + SHEET_PADDING }]}>{content}</View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {/* Above the sheet, whose rows would otherwise move as a notice comes and goes. */}
+      <View
+        onLayout={({ nativeEvent }) => setNoticeHeight(nativeEvent.layout.height)}
+        style={[styles.notice, { top }]}
+      >
+        <NoticeBar />
+      </View>
     </View>
   );
 }
@@ -81,5 +116,6 @@ const useStyles = themedStyles((colors) => ({
   sheet: { backgroundColor: colors.background, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
   handle: { alignItems: 'center', paddingTop: 12, marginBottom: -14 },
   grip: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.muted },
+  notice: { position: 'absolute', left: 0, right: 0 },
   content: { gap: 8, paddingHorizontal: SHEET_PADDING },
 }));
