@@ -89,7 +89,13 @@ export const historyQuery = z.object({
     .pipe(z.enum(HISTORY_RANGES, `must be one of ${HISTORY_RANGES.join(', ')}`)),
 });
 
-export const assetsQuery = z.object({ q: text(200).default('') });
+export const assetsQuery = z.object({
+  q: text(200).default(''),
+  scope: text(40)
+    .toLowerCase()
+    .pipe(z.enum(['catalogue', 'provider'], 'must be catalogue or provider'))
+    .optional(),
+});
 
 export const placesQuery = z.object({ q: requiredText(200) });
 

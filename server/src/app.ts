@@ -102,7 +102,7 @@ export async function buildApp(settings: Settings, { webRoot, isDemo }: AppOptio
       driveRoutes(limited, providers.route);
       newsRoutes(limited, settings, shared);
       quoteRoutes(limited, providers.quotes, shared);
-      assetRoutes(limited, shared);
+      assetRoutes(limited, providers.quotes, shared);
       placeRoutes(limited, providers.places);
       pushRoutes(limited, redis ? devicesInRedis(redis) : devicesInMemory());
       const hidden = { hide: true, response: { 200: z.unknown() } };

@@ -9,4 +9,5 @@ export const CREDITS = {
     text: '© OpenStreetMap contributors',
     url: 'https://www.openstreetmap.org/fixthemap',
   },
+  yahoo: { text: 'Yahoo Finance', url: 'https://finance.yahoo.com/' },
 } satisfies Record<string, Credit>;

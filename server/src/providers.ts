@@ -19,6 +19,7 @@ export function chooseProviders(settings: Settings) {
   const tomTomOrigin = tomTomKey && settings.TOMTOM_URL;
   const openMeteoClient = (name: string) =>
     upstream(name, settings.OPEN_METEO_CALLS_PER_MINUTE, MINUTE);
+  const yahooClient = (name: string) => upstream(name, settings.YAHOO_CALLS_PER_MINUTE, MINUTE);
   const tomTomClient = (name: string) => upstream(name, settings.TOMTOM_CALLS_PER_SECOND, SECOND);
 
   return {
@@ -26,7 +27,7 @@ export function chooseProviders(settings: Settings) {
       openMeteo(openMeteoClient('Open-Meteo'), origin, openMeteoKey),
     ),
     quotes: at(settings.YAHOO_URL, (origin) =>
-      yahoo(upstream('Yahoo Finance', settings.YAHOO_CALLS_PER_MINUTE, MINUTE), origin),
+      yahoo(yahooClient('Yahoo Finance'), yahooClient('Yahoo Finance search'), origin),
     ),
     route:
       at(tomTomOrigin, (origin) =>

@@ -9,7 +9,7 @@ import type { DemoReply } from '../src/demo/wire';
 import { FAULTS, type Fault } from './faults';
 import { demoTowns, demoValhallaRoute } from './keyless';
 
-type Role = 'weather' | 'route' | 'places' | 'quotes' | 'news';
+type Role = 'weather' | 'route' | 'places' | 'quotes' | 'assets' | 'news';
 /** A whole role, one symbol (`quotes:SPX`) or one feed (`news:feed-0`). */
 export type Target = Role | `quotes:${string}` | `news:${string}`;
 
@@ -26,6 +26,8 @@ interface Options {
   feeds?: DemoFeed[];
   /** Valhalla and town search in place of TomTom. */
   keyless?: boolean;
+  /** Exchanges keep their hours, as in the demo. */
+  marketHours?: boolean;
 }
 
 function targetsOf({ pathname }: URL): Target[] {
@@ -34,6 +36,7 @@ function targetsOf({ pathname }: URL): Target[] {
   if (pathname.startsWith('/v8/')) {
     return [`quotes:${assetOfTicker(decodeURIComponent(last))?.symbol}`, 'quotes'];
   }
+  if (pathname === '/v1/finance/search') return ['assets'];
   if (pathname === '/v1/forecast') return ['weather'];
   if (pathname.startsWith('/rout')) return ['route'];
   return pathname.includes('/search') ? ['places'] : [];
@@ -48,8 +51,8 @@ function withPrice(reply: DemoReply, price: number): DemoReply {
   return { body: JSON.parse(json) };
 }
 
-/** The demo's providers with handles for tests. Every market is open, whatever the hour. */
-export async function startProviders({ latencyMs = 0, feeds, keyless }: Options = {}) {
+/** The demo's providers with handles for tests. By default every market is open at any hour. */
+export async function startProviders({ latencyMs = 0, feeds, keyless, marketHours }: Options = {}) {
   const overrides = new Map<Target, Override>();
   const counts = new Map<Target | undefined, number>();
   const lastCalls = new Map<Target, Call>();
@@ -57,7 +60,7 @@ export async function startProviders({ latencyMs = 0, feeds, keyless }: Options 
   function usualReply({ url, body }: Call, usual: DemoCall['usual']) {
     if (url.pathname === '/route') return demoValhallaRoute(body);
     if (url.pathname === '/v1/search') return demoTowns(url);
-    return url.pathname.startsWith('/v8/') ? demoChart(url, true) : usual();
+    return url.pathname.startsWith('/v8/') ? demoChart(url, !marketHours) : usual();
   }
 
   async function answer({ url, request, response, usual }: DemoCall) {
@@ -86,7 +89,9 @@ export async function startProviders({ latencyMs = 0, feeds, keyless }: Options 
     /** Undoes `set` and `setPrice`, for one target or for all. */
     restore: (target?: Target) => void (target ? overrides.delete(target) : overrides.clear()),
     setPrice(symbol: string, price: number) {
-      overrides.set(`quotes:${symbol}`, ({ url }) => withPrice(demoChart(url, true), price));
+      overrides.set(`quotes:${symbol}`, ({ url }) =>
+        withPrice(demoChart(url, !marketHours), price),
+      );
     },
     /** How many calls `target` has had, or all providers together. */
     calls: (target?: Target) => counts.get(target) ?? 0,

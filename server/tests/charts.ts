@@ -1,4 +1,6 @@
-import { unix } from './harness';
+import { quotesSchema } from '@morning-board/contract';
+
+import { fakeClock, startBoard, unix } from './harness';
 
 export const session = (start, end) => ({ regular: { start: unix(start), end: unix(end) } });
 
@@ -19,4 +21,20 @@ export function chart(meta = {}, bars = {}) {
     indicators: { quote: [{ close: Object.values(bars) }] },
   };
   return { body: { chart: { result: [result], error: null } } };
+}
+
+/** A board whose clock stands at `now`, and whose provider has these charts, by our symbols. */
+export async function startMarket(t, now, charts = {}, options) {
+  const clock = fakeClock(t, now);
+  const board = await startBoard(t, options);
+  for (const [symbol, reply] of Object.entries(charts))
+    board.providers.set(`quotes:${symbol}`, reply);
+  const ask = async (path, query) =>
+    (await board.get(`${path}?${new URLSearchParams(query)}`)).body;
+  return {
+    ...board,
+    clock,
+    quote: async (symbols) => quotesSchema.parse(await ask('/quotes', { symbols }))[0],
+    history: (symbol, range) => ask('/history', { symbol, range }),
+  };
 }

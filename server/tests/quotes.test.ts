@@ -111,13 +111,14 @@ test('entries follow the request, and an unlisted symbol costs no call', async (
 });
 
 test('100 simultaneous clients make one call for each symbol', async (t) => {
+  fakeClock(t, '2026-07-06T15:00Z');
   const { providers, get } = await startBoard(t, { latencyMs: 20 });
-  const lists = ['SPX,GOLD', 'GOLD,DAX', 'DAX'];
+  const lists = ['SPX,GOLD,GOLD:EUR:G', 'GOLD:EUR:OZ,DAX,USDEUR', 'DAX,SHARE:AAPL'];
   const replies = await Promise.all(
     Array.from({ length: 100 }, (_, client) => get(`/quotes?symbols=${lists[client % 3]}`)),
   );
   assert.ok(replies.flatMap(({ body }) => body).every(({ price }) => price > 0));
-  assert.equal(providers.calls(), 3);
+  assert.equal(providers.calls(), 5);
 });
 
 test('a price that moves arrives by the next poll', async (t) => {
@@ -169,11 +170,10 @@ test('a daily series has one point a day, measured from the close before it', as
 });
 
 test('every asset has a ticker of its own, and only pairs use the pattern for pairs', () => {
-  const tickers = CATALOGUE.map(({ symbol }) => yahooTicker(symbol).ticker);
-  assert.equal(new Set(tickers).size, CATALOGUE.length);
-  CATALOGUE.forEach(({ kind }, index) =>
-    assert.equal(tickers[index].endsWith('=X'), kind === 'fx'),
-  );
+  const quoted = CATALOGUE.filter(({ derived }) => !derived);
+  const tickers = quoted.map((asset) => yahooTicker(asset).ticker);
+  assert.equal(new Set(tickers).size, quoted.length);
+  quoted.forEach(({ kind }, index) => assert.equal(tickers[index].endsWith('=X'), kind === 'fx'));
 });
 
 test("any price and base give the spec's formula or no change, and never NaN", () => {
@@ -181,7 +181,7 @@ test("any price and base give the spec's formula or no change, and never NaN", (
   const base = fc.oneof(price, fc.constantFrom(0, null, undefined, 1e-300, NaN, Infinity));
   fc.assert(
     fc.property(price.filter(Boolean), base, (price, base) => {
-      const prices = { last: { price, time: 0 }, points: [], baselines: [base], zone: () => 0 };
+      const prices = { last: { price, time: 0 }, points: [], baselines: [base], zone: ['UTC', 0] };
       const { change, changePct } = toQuote(findListing('WTI'), prices, 0);
       if (change === undefined) return assert.equal(changePct, undefined);
       assert.equal(Math.sign(change), Math.sign(price - base));

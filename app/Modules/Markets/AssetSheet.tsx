@@ -18,7 +18,15 @@ import { HistoryPanel } from './HistoryPanel';
 import { sessionOf } from './rules';
 import { useQuotes } from './useQuotes';
 
-const KIND_NAMES = { index: 'Index', fx: 'Currency pair', commodity: 'Futures' };
+const KIND_NAMES = {
+  index: 'Index',
+  fx: 'Currency pair',
+  commodity: 'Futures',
+  share: 'Share',
+  etf: 'ETF',
+  fund: 'Fund',
+  crypto: 'Crypto',
+};
 
 interface AssetSheetProps {
   symbol: string;

@@ -13,7 +13,15 @@ import { watchlist } from '@Services/Saved/watchlist';
 
 import { detailOf, toggleAsset } from './watching';
 
-const GROUP_TITLES = { index: 'Indices', fx: 'Currency pairs', commodity: 'Commodities' };
+const GROUP_TITLES = {
+  index: 'Indices',
+  fx: 'Currency pairs',
+  commodity: 'Commodities',
+  share: 'Shares',
+  etf: 'ETFs',
+  fund: 'Funds',
+  crypto: 'Crypto',
+};
 
 export const Catalogue = memo(function Catalogue({ query }: { query: string }) {
   const state = useBackendQuery(['assets', query], (signal) =>

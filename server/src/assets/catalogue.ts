@@ -1,21 +1,10 @@
-import type { Asset } from '@morning-board/contract';
-
+import { BEST_KNOWN } from './bestKnown';
 import { COMMODITIES, MEASURES } from './commodities';
 import { CURRENCIES, POPULAR_PAIRS } from './currencies';
 import { INDICES } from './indices';
-
-export interface Listing extends Asset {
-  /** What the price is in, should the provider not say. An index is in points. */
-  currency?: string;
-  /** What a commodity's price is for: "oz". */
-  measure?: string;
-  /** Other names for exactly this asset. */
-  aliases: string[];
-  /** For a pair, the names of its first and of its second currency. */
-  sides?: [string[], string[]];
-}
-
-const namesIn = (list: string) => list.split(', ');
+import { namesIn, type Listing } from './listing';
+import { DERIVED_METALS } from './metals';
+import { securityOfSymbol } from './securities';
 
 const indices = INDICES.map(([symbol, displayName, detail, aliases]): Listing => ({
   symbol,
@@ -58,14 +47,25 @@ const pairs = currencies.flatMap((base) =>
     })),
 );
 
-const popularPairs = POPULAR_PAIRS.flatMap((symbol) => pairs.filter((p) => p.symbol === symbol));
+const POPULAR_METALS = ['GOLD:EUR:G', 'GOLD:GBP:OZ', 'GOLD:INR:10G', 'GOLD:TRY:G'];
+
+const picked = (symbols: string[], listings: Listing[]) =>
+  symbols.flatMap((symbol) => listings.filter((listing) => listing.symbol === symbol));
 
 /** What the Assets screen shows before a search. */
-export const FEATURED = [...indices, ...popularPairs, ...commodities];
+export const FEATURED = [
+  ...indices,
+  ...picked(POPULAR_PAIRS, pairs),
+  ...commodities,
+  ...picked(POPULAR_METALS, DERIVED_METALS),
+  ...BEST_KNOWN,
+];
 
-/** Every asset, the better known first. */
-export const CATALOGUE = [...new Set([...FEATURED, ...pairs])];
+/** Every asset that the server knows by name, the better known first. */
+export const CATALOGUE = [...new Set([...FEATURED, ...pairs, ...DERIVED_METALS])];
 
 const bySymbol = new Map(CATALOGUE.map((listing) => [listing.symbol, listing]));
 
-export const findListing = (symbol: string) => bySymbol.get(symbol);
+export const inCatalogue = (symbol: string) => bySymbol.get(symbol);
+
+export const findListing = (symbol: string) => inCatalogue(symbol) ?? securityOfSymbol(symbol);

@@ -32,6 +32,16 @@ export const CURRENCIES = [
   ['AED', 'UAE dirham', 'UAE dirhams', 'dirham'],
 ] as const;
 
+/** Signs that name one currency to most readers. */
+export const CURRENCY_SIGNS: Record<string, string> = {
+  USD: '$',
+  EUR: '€',
+  GBP: '£',
+  JPY: '¥',
+  INR: '₹',
+  TRY: '₺',
+};
+
 /** Listed without a search, the way round that markets quote them. */
 export const POPULAR_PAIRS = (
   'EURUSD USDJPY GBPUSD USDCHF AUDUSD USDCAD NZDUSD USDCNY ' +

@@ -1,7 +1,12 @@
 /** Symbol, name, where it trades, and the other names that people search for. Best known first. */
 export const INDICES = [
   ['SPX', 'S&P 500', 'United States', 'snp 500, s and p 500, standard and poors, gspc, us 500'],
-  ['DOW', 'Dow Jones', 'United States', 'djia, dji, wall street, us 30'],
+  [
+    'DOW',
+    'Dow Jones',
+    'United States',
+    'dow jones industrial average, dow industrials, djia, dji, wall street, us 30',
+  ],
   ['NASDAQ', 'Nasdaq Composite', 'United States', 'ixic'],
   ['NDX', 'Nasdaq 100', 'United States', 'us tech'],
   ['FTSE100', 'FTSE 100', 'United Kingdom', 'footsie, uk 100, london'],
@@ -43,3 +48,12 @@ export const INDICES = [
   ['ASX200', 'S&P/ASX 200', 'Australia', 'sydney'],
   ['NZX50', 'NZX 50', 'New Zealand', 'wellington'],
 ] as const;
+
+/** The future that trades while an index is closed, and what the board calls it. */
+export const INDEX_FUTURES: Record<string, [symbol: string, name: string]> = {
+  SPX: ['SPXFUT', 'Futures'],
+  DOW: ['DOWFUT', 'Futures'],
+  NDX: ['NDXFUT', 'Futures'],
+  NASDAQ: ['NDXFUT', 'Nasdaq 100 futures'],
+  RUSSELL2000: ['RUSSELLFUT', 'Futures'],
+};

@@ -1,7 +1,7 @@
 import type { AssetKind, Quote } from '@morning-board/contract';
 
 import { DAY, dayIn, HOUR, isWeekday, MINUTE, SECOND, toIso } from '../util/time';
-import type { Chart } from './provider';
+import { dayAt, zoneOf, type Chart, type Session } from './provider';
 
 const OPEN_FRESH_MS = 45 * SECOND;
 const CLOSED_FRESH_MS = 5 * MINUTE;
@@ -12,11 +12,25 @@ const BREAK_MS = HOUR;
 
 type Hours = Pick<Quote, 'marketState' | 'opensAt' | 'closesAt' | 'noSessionOn'>;
 
+const RINGS_A_BELL: AssetKind[] = ['index', 'share', 'etf'];
+
+export const toIsoDay = (day: number) => toIso(day * DAY).slice(0, 10);
+
+/** The day that the last price belongs to. Friday's can be stamped on Saturday. */
+export function tradingDay(chart: Chart, kind: AssetKind) {
+  const day = dayAt(chart, chart.last.time);
+  const sessionDay = chart.session ? dayAt(chart, chart.session.start) : day;
+  return kind !== 'crypto' && !isWeekday(day) ? Math.min(day, sessionDay) : day;
+}
+
 export function marketHours(chart: Chart, kind: AssetKind, now: number): Hours {
-  const { session, last, delayMs, zone } = chart;
+  if (kind === 'crypto') return { marketState: 'open' };
+  if (kind === 'fund') return { marketState: 'closed' };
+  const { session, last, delayMs } = chart;
+  const zone = zoneOf(chart);
   if (!session) return {};
   const { start, end } = session;
-  const hasBell = kind === 'index';
+  const hasBell = RINGS_A_BELL.includes(kind);
 
   const isTrading = hasBell
     ? last.time >= start || now < start + delayMs + SETTLING_MS
@@ -34,9 +48,16 @@ export function marketHours(chart: Chart, kind: AssetKind, now: number): Hours {
   return {
     marketState: 'closed',
     opensAt: hasBell && start > now ? toIso(start) : undefined,
-    noSessionOn: isHoliday ? toIso(today * DAY).slice(0, 10) : undefined,
+    noSessionOn: isHoliday ? toIsoDay(today) : undefined,
   };
 }
+
+/** Judged by the time of day alone, so an earlier day's session will do. */
+export const isOutsideHours = ({ start, end }: Session, now: number) =>
+  (((now - start) % DAY) + DAY) % DAY > end - start + MINUTE;
+
+export const extendedFreshMs = (hours: Session | undefined, now: number) =>
+  hours && hours.start <= now && now < hours.end ? OPEN_FRESH_MS : CLOSED_FRESH_MS;
 
 /** How long a quote holds: a closed market's for longer, but never past the next bell. */
 export function quoteFreshMs(chart: Chart, kind: AssetKind, now: number) {

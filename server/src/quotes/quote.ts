@@ -1,13 +1,17 @@
-import type { Quote } from '@morning-board/contract';
+import {
+  isDailyRange,
+  type HistoryRange,
+  type PriceHistory,
+  type Quote,
+} from '@morning-board/contract';
 
-import type { Listing } from '../assets/catalogue';
+import type { Listing } from '../assets/listing';
 import { toIso } from '../util/time';
-import { marketHours } from './marketHours';
-import type { Chart } from './provider';
+import { marketHours, toIsoDay, tradingDay } from './marketHours';
+import { dayAt, zoneOf, type Chart } from './provider';
+import { changeFrom, isNear } from './series';
 
 const MAX_SPARK_POINTS = 48;
-/** A base further than this from the price is a fault in the feed, or is in another unit. */
-const MAX_PLAUSIBLE_RATIO = 20;
 /** Hundredths of a currency. The codes are case-sensitive. */
 const MINOR_UNITS = new Map([
   ['GBp', 'pence'],
@@ -17,22 +21,20 @@ const MINOR_UNITS = new Map([
   ['ILA', 'agorot'],
 ]);
 
-function isPlausible(base: number, price: number, { kind }: Listing) {
-  // Oil has crossed zero, so a future's base may have the other sign.
-  const ratio = kind === 'commodity' ? Math.abs(price / base) : price / base;
-  return ratio >= 1 / MAX_PLAUSIBLE_RATIO && ratio <= MAX_PLAUSIBLE_RATIO;
+/** Oil has crossed zero, so a future's base may have the other sign. */
+const isPlausible = (base: number, price: number, { kind }: Listing) =>
+  kind === 'commodity' ? isNear(Math.abs(base), Math.abs(price)) : isNear(base, price);
+
+/** A base far from the price still counts if the series starts near it: that is a real move. */
+export function baselineOf({ baselines, last, points }: Chart, asset: Listing) {
+  const witnesses = [last, ...points.slice(0, 1)];
+  const isUsable = (base: number) => witnesses.some(({ price }) => isPlausible(base, price, asset));
+  return baselines.find((base) => base && isUsable(base)) ?? undefined;
 }
 
-export const baselineOf = ({ baselines, last }: Chart, asset: Listing) =>
-  baselines.find((base) => base && isPlausible(base, last.price, asset)) ?? undefined;
-
-/** Drops what binary arithmetic adds: 1.1592 − 1.1593 is −0.0001. */
-const decimal = (value: number) => Number(value.toPrecision(9));
-
-function changeFrom(previousClose: number | undefined, price: number) {
-  if (previousClose === undefined) return {};
-  const change = decimal(price - previousClose);
-  return { change, changePct: decimal((change / previousClose) * 100), previousClose };
+function dayChange(chart: Chart, asset: Listing) {
+  const previousClose = baselineOf(chart, asset);
+  return previousClose ? { ...changeFrom(previousClose, chart.last.price), previousClose } : {};
 }
 
 function dayRange({ dayLow, dayHigh, last: { price } }: Chart, asset: Listing) {
@@ -58,11 +60,23 @@ function sparkOf({ points }: Chart) {
 export const toQuote = (asset: Listing, chart: Chart, now: number): Quote => ({
   symbol: asset.symbol,
   price: chart.last.price,
-  ...changeFrom(baselineOf(chart, asset), chart.last.price),
+  ...dayChange(chart, asset),
   quotedAt: toIso(chart.last.time),
+  day: toIsoDay(tradingDay(chart, asset.kind)),
   ...dayRange(chart, asset),
-  unit: unitOf(asset, chart.currency),
+  unit: unitOf(asset, chart.currency) || undefined,
   spark: sparkOf(chart),
   ...marketHours(chart, asset.kind, now),
-  utcOffsetMin: chart.zone(now),
+  utcOffsetMin: zoneOf(chart)(now),
+});
+
+export const toHistory = (asset: Listing, range: HistoryRange, chart: Chart): PriceHistory => ({
+  symbol: asset.symbol,
+  range,
+  points: chart.points.map(({ time, price }) => ({
+    time: toIso(time),
+    price,
+    day: isDailyRange(range) ? toIsoDay(dayAt(chart, time)) : undefined,
+  })),
+  baseline: baselineOf(chart, asset),
 });

@@ -2,50 +2,66 @@ import {
   historySchema,
   PARTIAL_HEADER,
   quotesSchema,
+  rangesOf,
+  type Credit,
   type QuoteEntry,
 } from '@morning-board/contract';
 import { historyQuery, quotesQuery } from '@morning-board/contract/requests';
 
 import { findListing } from '../assets/catalogue';
-import type { Resource } from '../cache/cache';
-import { freshnessOf, valueOf, type Reading } from '../cache/reading';
+import { freshnessOf, valueOf } from '../cache/reading';
 import { problems, type Api, type Shared } from '../http/api';
 import { configured, Problem } from '../util/problem';
-import { pricesOf, type Prices } from './prices';
+import { chartReading, outOfHoursOf, partsReader, type Parts } from './prices';
 import type { QuoteProvider } from './provider';
+import { toHistory, toQuote } from './quote';
 
-/** How long the other symbols get once the first has a price. */
-const GRACE_MS = 1000;
-
-function toEntry(symbol: string, reading: Reading<Prices> | undefined): QuoteEntry {
+function toEntry(symbol: string, parts: Parts | undefined, credit?: Credit): QuoteEntry {
+  const reading = parts && chartReading(parts, '1D');
   if (reading && !reading.good) return { symbol, unavailable: true };
-  const quote = reading?.good?.value?.quote;
-  return reading && quote ? { ...quote, ...freshnessOf(reading) } : { symbol, notFound: true };
+  if (!parts || !reading?.good?.value) return { symbol, notFound: true };
+  const { value: chart, fetchedAt } = reading.good;
+  return {
+    ...toQuote(parts.asset, chart, fetchedAt),
+    outOfHours: outOfHoursOf(parts, chart),
+    credit,
+    ...freshnessOf(reading),
+  };
 }
+
+/** Always as many for each asset, since a shared body compares them by place. */
+const readingsOf = ({ charts: [own, rate, week], future, trade }: Parts) => [
+  own,
+  rate,
+  week,
+  future ?? trade,
+];
 
 export function quoteRoutes(
   api: Api,
   provider: QuoteProvider | undefined,
   { cache, bodies }: Shared,
 ) {
+  const reader = provider && partsReader(provider, cache);
+
   const quotes = {
     summary: 'One entry for each symbol, in order',
     querystring: quotesQuery,
     response: { 200: quotesSchema, ...problems },
   };
   api.get('/quotes', { schema: quotes }, async ({ query: { symbols } }, reply) => {
-    const source = configured(provider, 'YAHOO_URL');
-    const listed: string[] = [];
-    const resources: Resource<Prices>[] = [];
-    for (const asset of symbols.map(findListing)) {
-      if (!asset) continue;
-      listed.push(asset.symbol);
-      resources.push(pricesOf(asset, '1D', source));
-    }
-    const readings = await cache.readAll(resources, GRACE_MS);
-    if (readings.some(({ late }) => late)) reply.header(PARTIAL_HEADER, '1');
-    bodies.send(reply, `quotes:${symbols}`, readings, () =>
-      symbols.map((symbol) => toEntry(symbol, readings[listed.indexOf(symbol)])),
+    const assets = symbols.flatMap((symbol) => findListing(symbol) ?? []);
+    const all = await configured(reader, 'YAHOO_URL').quotes(assets);
+    const readings = all.flatMap(readingsOf);
+    if (readings.some((reading) => reading?.late)) reply.header(PARTIAL_HEADER, '1');
+    return bodies.send(reply, `quotes:${symbols}`, readings, () =>
+      symbols.map((symbol) =>
+        toEntry(
+          symbol,
+          all.find(({ asset }) => asset.symbol === symbol),
+          provider?.credit,
+        ),
+      ),
     );
   });
 
@@ -54,15 +70,19 @@ export function quoteRoutes(
     querystring: historyQuery,
     response: { 200: historySchema, ...problems },
   };
-  api.get('/history', { schema: history }, async ({ query }, reply) => {
-    const source = configured(provider, 'YAHOO_URL');
-    const asset = findListing(query.symbol);
-    const reading = asset && (await cache.read(pricesOf(asset, query.range, source)));
-    const prices = reading && valueOf(reading);
-    if (!reading || !prices) throw new Problem(404, 'Symbol unavailable.');
-    bodies.send(reply, `history:${query.symbol}:${query.range}`, [reading], () => ({
-      ...prices.history,
-      ...freshnessOf(reading),
-    }));
+  api.get('/history', { schema: history }, async ({ query: { symbol, range } }, reply) => {
+    const read = configured(reader, 'YAHOO_URL');
+    const asset = findListing(symbol);
+    if (asset && !rangesOf(asset.kind).includes(range)) {
+      throw new Problem(400, 'range must be 1M or longer, since a fund has one price a day.');
+    }
+    const parts = asset && (await read.history(asset, range));
+    if (!parts) throw new Problem(404, 'Symbol unavailable.');
+    return bodies.send(reply, `history:${symbol}:${range}`, readingsOf(parts), () => {
+      const reading = chartReading(parts, range);
+      const chart = valueOf(reading);
+      if (!chart) throw new Problem(404, 'Symbol unavailable.');
+      return { ...toHistory(parts.asset, range, chart), ...freshnessOf(reading) };
+    });
   });
 }

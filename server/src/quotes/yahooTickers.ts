@@ -1,3 +1,6 @@
+import { exchangeOf } from '../assets/exchanges';
+import type { Listing } from '../assets/listing';
+
 /** Yahoo's name for each of our symbols, and how many minutes its feed runs behind. */
 const TICKERS: Record<string, [ticker: string, delayMin: number]> = {
   SPX: ['^GSPC', 0],
@@ -42,6 +45,10 @@ const TICKERS: Record<string, [ticker: string, delayMin: number]> = {
   KLCI: ['^KLSE', 15],
   ASX200: ['^AXJO', 20],
   NZX50: ['^NZ50', 20],
+  SPXFUT: ['ES=F', 10],
+  DOWFUT: ['YM=F', 10],
+  NDXFUT: ['NQ=F', 10],
+  RUSSELLFUT: ['RTY=F', 10],
   GOLD: ['GC=F', 30],
   SILVER: ['SI=F', 30],
   COPPER: ['HG=F', 30],
@@ -59,8 +66,9 @@ const TICKERS: Record<string, [ticker: string, delayMin: number]> = {
   COCOA: ['CC=F', 30],
 };
 
-/** Whatever is not listed is a currency pair. */
-export function yahooTicker(symbol: string) {
+/** Whatever has no ticker of its own and is not listed above is a currency pair. */
+export function yahooTicker({ symbol, kind, ticker: own }: Listing) {
+  if (own) return { ticker: own, delayMin: kind === 'crypto' ? 0 : exchangeOf(own).delayMin };
   const [ticker, delayMin] = TICKERS[symbol] ?? [`${symbol}=X`, 0];
   return { ticker, delayMin };
 }
