@@ -57,7 +57,24 @@ export default ts.config(
       LAYERS.slice(0, depth).flat(),
     ),
   ),
-  importRules(['app/Modules/*/**'], LAYERS.slice(0, 3).flat(), [
-    { regex: '^\\.\\./', message: 'A module imports no other module.' },
-  ]),
+  // Each level of folders in a module may climb to the module's root, and no further.
+  ['*', '*/*', '*/*/*'].map((files, depth) =>
+    importRules([`app/Modules/*/${files}`], LAYERS.slice(0, 3).flat(), [
+      { regex: `^(\\.\\./){${depth + 1}}`, message: 'A module imports no other module.' },
+    ]),
+  ),
+  {
+    // The rules above see static imports only, so other kinds are allowed in one file.
+    files: ['app/**/*.{ts,tsx}'],
+    ignores: ['app/Routes/chunks.web.ts', 'app/tests/**', '**/*.test.*'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ImportExpression, TSImportType',
+          message: 'Code is split in Routes/chunks only.',
+        },
+      ],
+    },
+  },
 );

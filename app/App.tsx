@@ -1,37 +1,32 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useLayoutEffect } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { GestureRoot } from '@Components/GestureRoot';
+import { TapShield } from '@Components/TapShield';
 import { Themed } from '@Contexts/theme';
 import { useTheme } from '@Hooks/useTheme';
 import { AppStack } from '@Routes/AppStack';
-import { Backstage } from '@Routes/Backstage';
+import { Overlays } from '@Routes/Overlays';
 import { loadFonts } from '@Services/Device/fonts';
-import { trackPresence } from '@Services/Device/presence';
+import { noteTouch } from '@Services/Device/presence';
+import { firstFrameMetrics } from '@Services/Device/safeArea';
 import { queryClient } from '@Services/Engine/queryClient';
 import { useSheet } from '@Services/sheets';
 
 loadFonts();
 
-/** A browser has no metrics before its first layout, and without any nothing would be drawn. */
-const UNMEASURED = {
-  frame: { x: 0, y: 0, width: 0, height: 0 },
-  insets: { top: 0, right: 0, bottom: 0, left: 0 },
-};
-
 const ThemedStatusBar = () => <StatusBar style={useTheme().scheme === 'dark' ? 'light' : 'dark'} />;
 
 export function App() {
+  const [metrics] = useState(firstFrameMetrics);
   const covered = useSheet() !== undefined;
-  // Before the first paint, so that a start without network shows its banner at once.
-  useLayoutEffect(trackPresence, []);
 
   return (
     <GestureRoot>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
+      <SafeAreaProvider initialMetrics={metrics}>
         <QueryClientProvider client={queryClient}>
           <Themed>
             <ThemedStatusBar />
@@ -40,11 +35,14 @@ export function App() {
               collapsable={false}
               aria-hidden={covered}
               {...{ inert: covered }}
+              onTouchEnd={noteTouch}
+              onPointerUp={noteTouch}
               style={styles.screens}
             >
               <AppStack />
             </View>
-            <Backstage />
+            <Overlays />
+            <TapShield />
           </Themed>
         </QueryClientProvider>
       </SafeAreaProvider>

@@ -2,6 +2,9 @@ import { registerRootComponent } from 'expo';
 import { flushSync } from 'react-dom';
 
 import { App } from './App';
+import { startApp } from './startApp';
+
+startApp();
 
 // A browser keeps the compiled form of whatever ran while this script did. Drawing the board now,
 // not in a later task, lets every later visit skip compiling it.

@@ -6,7 +6,6 @@ const projectFor = (platform) => ({
   displayName: platform,
   testMatch: ['**/*.test.ts?(x)'],
   testEnvironment: '<rootDir>/tests/support/environment.js',
-  runtime: require.resolve('./tests/support/runtime.js'),
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],

@@ -1,61 +1,64 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CARD_PADDING } from '@Constants/metrics';
 import { useModuleSlot } from '@Contexts/moduleSlot';
+import { useMomentText } from '@Hooks/useMomentText';
 import type { IconName } from '@Types/icon';
-import { actionProps } from '@Utils/actions';
-import { keyProps } from '@Utils/keys';
+import type { ModuleState, WithData } from '@Types/moduleState';
 
-import { Icon } from './Icon';
-import { Label } from './Label';
-import { Row } from './Row';
+import { CardHeading, ExpandControl } from './CardHeading';
+import { SpringHeight } from './SpringHeight';
 import { StaleNote } from './StaleNote';
 import { StateView, type StateViewProps } from './StateView';
-import { Touchable } from './Touchable';
+
+const FOOT = 9;
 
 interface CardFrameProps<Payload> extends StateViewProps<Payload> {
   icon?: IconName;
-  /** Stands at the end of the heading. */
+  /** A few words beside the open and close control: "5 more". Stale data's age takes their place. */
+  note?: ReactNode;
+  /** A control of the card's own in the heading. */
   accessory?: ReactNode;
+  /** The card's answer as one sentence, for a screen reader. */
+  spoken?: (payload: Payload, state: WithData<Payload>) => string;
+  /** The content itself says how old it is. */
+  showsAge?: boolean;
 }
 
-export function CardFrame<Payload>({ icon, accessory, ...content }: CardFrameProps<Payload>) {
-  const { module, activate: openMenu } = useModuleSlot();
+function spokenWithoutData(state: Exclude<ModuleState<unknown>, WithData<unknown>>) {
+  if (state.status === 'error') return [state.message, state.cause].filter(Boolean).join('. ');
+  return state.status === 'loading' ? 'Loading' : 'Needs setup';
+}
+
+/** A card is 40 points taller than `height`, which its content keeps in every state. */
+export function CardFrame<Payload>(props: CardFrameProps<Payload>) {
+  const { icon, note, accessory, spoken, showsAge, ...content } = props;
   const { state } = content;
+  const { module, open } = useModuleSlot();
+  const momentText = useMomentText();
+  const minHeight = content.height * useWindowDimensions().fontScale;
+
+  const stale = state.status === 'stale';
+  const answer = 'payload' in state ? spoken?.(state.payload, state) : spokenWithoutData(state);
+  const age = stale && `Updated ${momentText(state.updatedAt)}`;
+  const notesAge = stale && !showsAge;
   return (
     <>
-      <Row wrap style={styles.heading}>
-        <Touchable
-          aria-label={module.title}
-          accessibilityHint="Opens the card's menu"
-          onLongPress={openMenu}
-          // A browser would turn the finger's release into a click on the menu now beneath it.
-          onTouchEnd={(event) => event.preventDefault()}
-          {...actionProps([
-            { name: 'activate', label: 'Open menu', run: openMenu },
-            { name: 'longpress', label: 'Move or hide', run: openMenu },
-          ])}
-          {...keyProps({ Enter: openMenu, ' ': openMenu })}
-          style={styles.title}
-        >
-          <Icon name={icon ?? module.icon} size={16} tone={module.accent} />
-          <Label variant="heading" tone={module.accent}>
-            {module.title}
-          </Label>
-        </Touchable>
-        {state.status === 'stale' && <StaleNote updatedAt={state.updatedAt} retry={state.retry} />}
+      <CardHeading icon={icon} sentence={[module.title, answer, age].filter(Boolean).join('. ')}>
+        {notesAge && <StaleNote updatedAt={state.updatedAt} retry={state.retry} />}
         {accessory}
-      </Row>
-      <View style={styles.body}>
-        <StateView {...content} />
-      </View>
+        {state.status !== 'needsSetup' && <ExpandControl note={!notesAge && note} />}
+      </CardHeading>
+      <SpringHeight size={open}>
+        <View style={[styles.body, { minHeight: minHeight + FOOT }]}>
+          <StateView {...content} />
+        </View>
+      </SpringHeight>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingHorizontal: CARD_PADDING },
-  title: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 7 },
-  body: { paddingHorizontal: CARD_PADDING, paddingBottom: 12, marginTop: -4 },
+  body: { paddingHorizontal: CARD_PADDING, paddingBottom: FOOT },
 });

@@ -1,11 +1,12 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@Constants/metrics';
 import { tint, type Tone } from '@Constants/palette';
-import { useModuleSlot } from '@Contexts/moduleSlot';
+import { TileSlotContext } from '@Contexts/moduleSlot';
 import { useTheme } from '@Hooks/useTheme';
 import type { IconName } from '@Types/icon';
-import type { ModuleState } from '@Types/moduleState';
+import type { ModuleState, WithData } from '@Types/moduleState';
 
 import { Icon } from './Icon';
 import { Label } from './Label';
@@ -16,46 +17,57 @@ interface Glance {
   value?: string;
   word: string;
   tone?: Tone;
+  wordTone?: Tone;
+  /** Why the figure is not of this moment, which the tile marks as it does stale data. */
+  tag?: string;
   icon?: IconName;
 }
+
+/** Pinned tiles must leave room for the cards, which say the same in the user's text size. */
+export const TILE_SCALE_LIMIT = 1.3;
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TILE_SCALE_LIMIT };
 
 const WITHOUT_DATA = { needsSetup: 'Set up', loading: 'Loading', error: 'No data' };
 
 interface GlanceTileProps<Payload> {
   state: ModuleState<Payload>;
-  children?: (payload: Payload) => Glance;
+  children?: (payload: Payload, state: WithData<Payload>) => Glance;
 }
 
 export function GlanceTile<Payload>({ state, children }: GlanceTileProps<Payload>) {
-  const { module, activate: showCard } = useModuleSlot();
+  const slot = use(TileSlotContext);
   const { colors } = useTheme();
+  if (!slot) throw new Error('Tiles belong on the Board.');
+  const { module, low, showCard } = slot;
   const glance =
-    'payload' in state ? children?.(state.payload) : { word: WITHOUT_DATA[state.status] };
-  const { value, word, tone, icon }: Partial<Glance> = glance ?? {};
+    'payload' in state ? children?.(state.payload, state) : { word: WITHOUT_DATA[state.status] };
+  const { value, word, tone, wordTone = 'muted', tag, icon }: Partial<Glance> = glance ?? {};
   const stale = state.status === 'stale';
 
   return (
     <Touchable
       testID={`glance-${module.id}`}
-      aria-label={[module.title, value, word, stale && 'stale'].filter(Boolean).join(', ')}
+      aria-label={[module.title, value, word, tag, stale && 'stale'].filter(Boolean).join(', ')}
       onPress={showCard}
-      style={[styles.tile, { backgroundColor: tint(colors[module.accent]) }]}
+      style={[styles.tile, low && styles.low, { backgroundColor: tint(colors[module.accent]) }]}
     >
-      <Icon name={icon ?? module.icon} size={16} tone={module.accent} />
-      <Label
-        variant="strong"
-        tone={value ? tone : 'muted'}
-        numberOfLines={1}
-        style={value !== undefined && value.length > 6 && styles.longValue}
-      >
-        {value ?? '–'}
-      </Label>
-      <Label variant="caption" tone="muted" numberOfLines={1} style={styles.word}>
+      <View style={[styles.figure, low && styles.beside]}>
+        <Icon name={icon ?? module.icon} size={low ? 14 : 16} tone={module.accent} />
+        <Label
+          variant="answer"
+          tone={value ? tone : 'muted'}
+          {...ONE_LINE}
+          style={[styles.line, value !== undefined && value.length > 7 && styles.longValue]}
+        >
+          {value ?? '–'}
+        </Label>
+      </View>
+      <Label variant="fine" tone={wordTone} {...ONE_LINE} style={[styles.line, styles.word]}>
         {word}
       </Label>
-      {stale && (
+      {(stale || !!tag) && (
         <View style={styles.staleMark}>
-          <Icon name="time-outline" size={13} tone="warning" />
+          <Icon name="time-outline" size={11} tone="warning" />
         </View>
       )}
     </Touchable>
@@ -67,12 +79,16 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: 2,
-    paddingVertical: 8,
+    gap: 1,
+    paddingVertical: 7,
     paddingHorizontal: 2,
     borderRadius: RADIUS,
   },
-  longValue: { fontSize: 14 },
+  low: { paddingVertical: 5, gap: 0 },
+  figure: { alignItems: 'center', gap: 2, maxWidth: '100%' },
+  beside: { flexDirection: 'row', gap: 4 },
+  line: { flexShrink: 1, maxWidth: '100%' },
+  longValue: { fontSize: 13 },
   word: { fontSize: 11.5 },
-  staleMark: { position: 'absolute', top: 6, right: 6 },
+  staleMark: { position: 'absolute', top: 4, right: 5 },
 });

@@ -10,23 +10,22 @@ import { useSheet } from '@Services/sheets';
 
 import { deferred } from './deferred';
 
-const NoticeBar = deferred(async () => (await import('./NoticeBar')).NoticeBar, {
-  Meanwhile: () => null,
-});
+const NoticeBar = deferred('NoticeBar', () => null);
 
 interface ScreenProps {
   children: ReactNode;
   /** Stays at the foot, where no notice moves it. */
   footer?: ReactNode;
+  maxWidth?: number;
 }
 
 /** The centred column of a screen, clear of the status bar and the keyboard. */
-export function Screen({ children, footer }: ScreenProps) {
+export function Screen({ children, footer, maxWidth = MAX_COLUMN_WIDTH }: ScreenProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <View role="main" style={[styles.column, { paddingTop: top }]}>
+      <View role="main" style={[styles.column, { paddingTop: top, maxWidth }]}>
         {children}
         <NoticeRoom clearance={footer ? 0 : bottom} />
         {footer}
@@ -67,6 +66,6 @@ export function ScrollBody({ children }: { children: ReactNode }) {
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: MAX_COLUMN_WIDTH, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', alignSelf: 'center' },
   body: { gap: 8 },
 }));

@@ -15,7 +15,6 @@ import { onBackRequest } from '@Services/Device/backRequest';
 import { closeSheet, type Sheet, useSheet } from '@Services/sheets';
 
 import { NoticeBar } from './NoticeBar';
-import { TapShield } from './TapShield';
 import { Touchable } from './Touchable';
 
 const SLIDE = { duration: 240 };
@@ -56,12 +55,7 @@ function Handle() {
 
 export function SheetHost() {
   const sheet = useSheet();
-  return (
-    <>
-      {sheet && <OpenSheet key={sheet.title} {...sheet} />}
-      <TapShield />
-    </>
-  );
+  return <>{sheet && <OpenSheet key={sheet.title} {...sheet} />}</>;
 }
 
 function OpenSheet({ title, content }: Sheet) {

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import type { ModuleState } from '@Types/moduleState';
+import type { ModuleState, WithData } from '@Types/moduleState';
 
 import { PillButton } from './Buttons';
-import { Prompt } from './Prompt';
+import { Label } from './Label';
+import { Row } from './Row';
 import { Skeleton } from './Skeleton';
 
 export interface StateViewProps<Payload> {
@@ -11,7 +13,7 @@ export interface StateViewProps<Payload> {
   /** The usual height of the content, which its skeleton keeps. */
   height: number;
   setup?: ReactNode;
-  children?: (payload: Payload) => ReactNode;
+  children?: (payload: Payload, state: WithData<Payload>) => ReactNode;
 }
 
 export function StateView<Payload>({ state, height, setup, children }: StateViewProps<Payload>) {
@@ -22,11 +24,24 @@ export function StateView<Payload>({ state, height, setup, children }: StateView
       return <Skeleton height={height} />;
     case 'error':
       return (
-        <Prompt message={state.message} detail={state.cause}>
+        <Row wrap style={styles.failure}>
+          <View style={styles.words}>
+            <Label variant="answer">{state.message}</Label>
+            {!!state.cause && (
+              <Label variant="fine" tone="muted">
+                {state.cause}
+              </Label>
+            )}
+          </View>
           {state.retry && <PillButton kind="quiet" title="Retry" onPress={state.retry} />}
-        </Prompt>
+        </Row>
       );
     default:
-      return children?.(state.payload);
+      return children?.(state.payload, state);
   }
 }
+
+const styles = StyleSheet.create({
+  failure: { flexGrow: 1, alignContent: 'center' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 1 },
+});

@@ -8,12 +8,19 @@ import { Label } from './Label';
 export function Tag({ text, tone }: { text: string; tone: Tone }) {
   const borderColor = useTheme().colors[tone];
   return (
-    <Label variant="heading" tone={tone} style={[styles.tag, { borderColor }]}>
+    <Label variant="line" tone={tone} style={[styles.tag, { borderColor }]}>
       {text}
     </Label>
   );
 }
 
 const styles = StyleSheet.create({
-  tag: { borderWidth: 1, borderRadius: 20, paddingHorizontal: 9, paddingVertical: 2, fontSize: 13 },
+  tag: {
+    borderWidth: 1,
+    borderRadius: 20,
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    fontSize: 11.5,
+    lineHeight: 14,
+  },
 });

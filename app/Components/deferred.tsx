@@ -1,53 +1,29 @@
-import { type ComponentType, startTransition, useEffect, useReducer, useState } from 'react';
+import { type ComponentProps, type ComponentType, useDeferredValue } from 'react';
 
-import { useOnline } from '@Services/Device/presence';
-import { loadSharedCode } from '@Services/Device/sharedCode';
+import { useChunk } from '@Hooks/useChunk';
+import type { Chunks } from '@Services/chunks';
 
 import { StateView } from './StateView';
 
-const wantedOffline: (() => Promise<unknown>)[] = [];
-
-/** Fetches the code of every deferred part, so that it is there when the network is not. */
-export const fetchDeferredParts = () => Promise.allSettled(wantedOffline.map((load) => load()));
-
-export interface DeferredOptions<Props> {
-  /** False leaves the code unfetched until the part is shown. */
-  prefetch?: boolean;
-  /** Stands in for as long as the code is missing, in place of a blank and then an error. */
-  Meanwhile?: ComponentType<Props>;
-}
+type Parts = Chunks['parts'];
+type PropsOf<Name extends keyof Parts> = ComponentProps<Parts[Name]> & object;
 
 /**
- * A component whose code stays out of start-up. Unlike `lazy`, it draws at once when its code
- * has already arrived, and can try again after a failed fetch.
+ * A component from `Routes/deferredParts`. A phone draws it at once; a browser, when its code has
+ * arrived. With a `Placeholder` it waits for the fetch that follows the first paint.
  */
-export function deferred<Props extends object>(
-  fetchCode: () => Promise<ComponentType<Props>>,
-  { prefetch = true, Meanwhile }: DeferredOptions<Props> = {},
+export function deferred<Name extends keyof Parts>(
+  name: Name,
+  Placeholder?: ComponentType<PropsOf<Name>>,
 ) {
-  let Loaded: ComponentType<Props> | undefined;
-  const load = async () => (Loaded ??= await loadSharedCode().then(fetchCode));
-  if (prefetch) wantedOffline.push(load);
-
-  return function Deferred(props: Props) {
-    const online = useOnline();
-    const [attempt, retry] = useReducer((count: number) => count + 1, 0);
-    const [outcome, setOutcome] = useState(Loaded ? 'loaded' : 'loading');
-    useEffect(() => {
-      load().then(
-        () => startTransition(() => setOutcome('loaded')),
-        () => setOutcome('failed'),
-      );
-    }, [attempt, online]);
-
-    if (Loaded) return <Loaded {...props} />;
-    if (Meanwhile) return <Meanwhile {...props} />;
-    if (outcome !== 'failed') return null;
-    return (
-      <StateView
-        height={0}
-        state={{ status: 'error', message: 'This needs a connection the first time.', retry }}
-      />
-    );
+  return function Deferred(props: PropsOf<Name>) {
+    const { code, retry } = useChunk('parts', !Placeholder);
+    // Taking a placeholder's place is never urgent.
+    const Part = useDeferredValue(code)?.[name] as typeof Placeholder;
+    const Shown = Part ?? Placeholder;
+    if (Shown) return <Shown {...props} />;
+    if (code || !retry) return null;
+    const message = 'This needs a connection the first time.';
+    return <StateView height={0} state={{ status: 'error', message, retry }} />;
   };
 }

@@ -12,11 +12,11 @@ export const FACES = {
 };
 
 export const TEXT_VARIANTS = {
-  hero: { fontFamily: FACES.semiBold, fontSize: 40 },
+  hero: { fontFamily: FACES.semiBold, fontSize: 36, lineHeight: 40 },
   figure: {
     fontFamily: FACES.semiBold,
-    fontSize: 32,
-    lineHeight: 40,
+    fontSize: 27,
+    lineHeight: 32,
     fontVariant: ['tabular-nums'],
   },
   title: { fontFamily: FACES.semiBold, fontSize: 24 },
@@ -26,6 +26,11 @@ export const TEXT_VARIANTS = {
   heading: { fontFamily: FACES.semiBold, fontSize: 14 },
   note: { fontFamily: FACES.regular, fontSize: 14 },
   caption: { fontFamily: FACES.regular, fontSize: 12.5 },
+  // The board's own, whose set line heights make a card's height known beforehand.
+  cardTitle: { fontFamily: FACES.semiBold, fontSize: 13, lineHeight: 16 },
+  answer: { fontFamily: FACES.semiBold, fontSize: 14.5, lineHeight: 18 },
+  line: { fontFamily: FACES.medium, fontSize: 14.5, lineHeight: 18 },
+  fine: { fontFamily: FACES.regular, fontSize: 12, lineHeight: 15 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;

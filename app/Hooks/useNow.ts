@@ -1,27 +1,19 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
 
 import { MINUTE } from '@Constants/durations';
-import { onForeground } from '@Services/Device/presence';
+import { onEachMinute } from '@Services/Device/clock';
 
 const currentMinute = () => Math.floor(Date.now() / MINUTE);
 
-function onEachMinute(listener: () => void) {
-  let timer: ReturnType<typeof setTimeout>;
-  const tick = () => {
-    clearTimeout(timer);
-    timer = setTimeout(tick, MINUTE - (Date.now() % MINUTE));
-    listener();
-  };
-  tick();
-  const stopListening = onForeground(tick);
-  return () => {
-    clearTimeout(timer);
-    stopListening();
-  };
-}
-
-/** The time of this render. The component renders again when the minute changes. */
-export function useNow(): number {
-  useSyncExternalStore(onEachMinute, currentMinute);
+/** The time of this render. The component renders again each minute, and just after `alsoAt`. */
+export function useNow(alsoAt = 0): number {
+  const minute = useSyncExternalStore(onEachMinute, currentMinute);
+  const [, render] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    const wait = alsoAt - Date.now();
+    if (wait < 0 || wait >= MINUTE) return;
+    const timer = setTimeout(render, wait + 1);
+    return () => clearTimeout(timer);
+  }, [alsoAt, minute]);
   return Date.now();
 }

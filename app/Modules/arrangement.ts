@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 
 import { notify } from '@Services/notices';
-import { savedValue, storedPosition, validItems } from '@Services/Storage/savedValue';
+import { storedValue } from '@Services/Storage/storedValue';
 import type { BoardModule } from '@Types/boardModule';
 import { byPosition, moveItem, uniqueBy, withPositions } from '@Utils/lists';
+import { lenientList, storedPosition } from '@Utils/schemas';
 
 import { MODULES } from './registry';
 
@@ -19,15 +20,21 @@ const storedSettingSchema = z.object({
 });
 
 /** Drops unknown and repeated modules, and adds missing ones at the end, switched on. */
-function repair(stored: unknown) {
-  const known = validItems(storedSettingSchema, stored)
+function repair(stored: z.infer<typeof storedSettingSchema>[]) {
+  const known = stored
     .filter(({ id }) => MODULES.some((module) => module.id === id))
     .sort(byPosition);
   const defaults = MODULES.map(({ id }) => ({ id, enabled: true }));
   return withPositions(uniqueBy([...known, ...defaults], ({ id }) => id));
 }
 
-const saved = savedValue('modules', repair);
+const saved = storedValue({
+  key: 'modules',
+  version: 2,
+  format1Key: 'modules',
+  schema: lenientList(storedSettingSchema, repair),
+  initial: [],
+});
 
 const resolve = (stored: ReturnType<typeof repair>): ModuleSetting[] =>
   stored.flatMap(({ id, enabled }) =>
@@ -66,6 +73,6 @@ export function moveShownModule(from: number, to: number) {
 
 export function resetArrangement() {
   const before = saved.get();
-  saved.set(repair(undefined));
+  saved.set(repair([]));
   notify('Modules are back to the default', () => saved.set(before));
 }

@@ -8,3 +8,5 @@ import { weather } from './Weather';
 
 /** Every module, in the order of a fresh install. */
 export const MODULES: BoardModule[] = [weather, commute, news, markets, calendar];
+
+export const MODULE_PAGES = MODULES.flatMap(({ settings }) => settings ?? []);

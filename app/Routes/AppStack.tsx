@@ -2,26 +2,23 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { memo } from 'react';
 
+import { deferred } from '@Components/deferred';
 import { useTheme } from '@Hooks/useTheme';
+import { MODULE_PAGES } from '@Modules/registry';
 import { BoardScreen } from '@Screens/Board/BoardScreen';
 import { navigatorRef } from '@Services/navigator';
 import { usePreference } from '@Services/Saved/preferences';
 import type { StackRoutes } from '@Types/navigation';
-
-import { later } from './later';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 // Without a header of our own, a browser would load the stock one only to hide it.
 const NO_HEADER = { headerShown: false, header: () => null };
 
-const Onboarding = later('OnboardingScreen');
-const Settings = later('SettingsScreen');
-const Places = later('PlacesScreen');
-const NewsSources = later('NewsSourcesScreen');
-const Assets = later('AssetsScreen');
-const Units = later('UnitsScreen');
-const Reminder = later('ReminderScreen');
+const Onboarding = deferred('OnboardingScreen');
+const Settings = deferred('SettingsScreen');
+const Units = deferred('UnitsScreen');
+const Reminder = deferred('ReminderScreen');
 
 export const AppStack = memo(function AppStack() {
   const { scheme, colors } = useTheme();
@@ -39,9 +36,9 @@ export const AppStack = memo(function AppStack() {
           <>
             <Stack.Screen name="Board" component={BoardScreen} />
             <Stack.Screen name="Settings" component={Settings} />
-            <Stack.Screen name="Places" component={Places} />
-            <Stack.Screen name="NewsSources" component={NewsSources} />
-            <Stack.Screen name="Assets" component={Assets} />
+            {MODULE_PAGES.map(({ route, Page }) => (
+              <Stack.Screen key={route} name={route} component={Page} />
+            ))}
             <Stack.Screen name="Units" component={Units} />
             <Stack.Screen name="Reminder" component={Reminder} />
           </>

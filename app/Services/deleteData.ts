@@ -1,22 +1,12 @@
-import { queryClient } from './Engine/queryClient';
-import { clearNotice, notify } from './notices';
-import { abandonedIds } from './Push/registration';
+import { notify } from './notices';
 import { pushService } from './Push/reminder';
-import { closeSheet } from './sheets';
-import { eraseDisk } from './Storage/disk';
-import { reloadSavedValues } from './Storage/savedValue';
+import { changePreferences } from './Saved/preferences';
+import { eraseStore } from './Storage/store';
 
 /** Runs in one go, so that no reply can land between its steps, and needs no network. */
 export function deleteData() {
-  closeSheet();
-  // An Undo that is still on offer would bring data back.
-  clearNotice();
-  // Clearing cancels the loads in flight, which then write nothing.
-  queryClient.clear();
+  // First, because it stops every load, here and in other tabs.
+  changePreferences({ onboardingDone: false });
   pushService?.unregister().catch(() => notify('Could not cancel the reminder.'));
-
-  const unremoved = abandonedIds.get();
-  eraseDisk();
-  reloadSavedValues();
-  if (unremoved?.length) abandonedIds.set(unremoved);
+  eraseStore();
 }

@@ -3,6 +3,8 @@ import { isSameDay } from 'date-fns/isSameDay';
 
 import { DAY, MINUTE } from '@Constants/durations';
 
+import { dateText } from './locale';
+
 export type Clock = 'h24' | 'h12';
 type Instant = number | string;
 
@@ -31,5 +33,5 @@ export function momentText(instant: Instant, now: number, clock: Clock): string 
   const time = timeText(instant, clock);
   if (isSameDay(instant, now)) return time;
   const withinWeek = Math.abs(now - millis(instant)) < 6 * DAY;
-  return `${format(instant, withinWeek ? 'EEE' : 'd MMM')} ${time}`;
+  return `${withinWeek ? format(instant, 'EEE') : dateText(instant, 'short')} ${time}`;
 }

@@ -31,7 +31,7 @@ import { phone, recorded, saved } from './support/phone';
 const rowOrder = () => idsAfter('module-row-');
 
 async function fromCardMenu(title, item) {
-  await perform(() => fireEvent(find(title, `card-${title.toLowerCase()}`), 'longPress'));
+  await perform(() => fireEvent(find(`heading-${title.toLowerCase()}`), 'accessibilityTap'));
   await tap(item);
 }
 
@@ -146,8 +146,8 @@ describe("a card's menu", () => {
 
   test("opens by accessibility action, and leads to the module's settings", async () => {
     await openBoard({ modules: ['commute', 'news'] });
-    await chooseAction('Commute', 'Move or hide', 'card-commute');
-    expect(texts()).toEqual(['Commute', 'Move down', 'Hide', 'Places']);
+    await chooseAction('heading-commute', 'Open menu');
+    expect(texts()).toEqual(['Commute', 'Show more', 'Move down', 'Hide', 'Places']);
     await tap('Places');
     expect(texts()).toContain(HOME.addressText);
   });
@@ -157,7 +157,7 @@ describe("a card's menu", () => {
     ['the back button', () => perform([...phone.backListeners].at(-1))],
   ])('is closed by %s', async (_name, close) => {
     await openBoard({ modules: ['news'] });
-    await chooseAction('News', 'Move or hide', 'card-news');
+    await chooseAction('heading-news', 'Open menu');
     await layOutSheet();
     await close();
     await wait(SECOND);

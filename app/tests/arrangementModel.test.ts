@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import * as app from '@Modules/arrangement';
+import { rereadStore } from '@Services/Storage/store';
+
 import { cardOrder, idsAfter, launch, perform, quit, restart, tap } from './support/app';
 import { MODULE_IDS } from './support/data';
 import { phone, save, saved } from './support/phone';
@@ -11,8 +14,8 @@ const numbered = (settings) => settings.map((setting, position) => ({ ...setting
 
 /** The arrangement's code, as a new start of the app loads it. */
 function reopen() {
-  jest.resetModules();
-  return require('@Modules/arrangement');
+  rereadStore();
+  return app;
 }
 
 const plain = (settings) => settings.map(({ module, enabled }) => ({ id: module.id, enabled }));
@@ -32,6 +35,7 @@ test('any run of toggles, moves, resets, undos and restarts matches a simple mod
     await quit();
     phone.store.clear();
     save('preferences', { onboardingDone: true });
+    save('arrangingHint', true);
     await launch();
     let model = DEFAULT;
     let undo;
@@ -39,7 +43,6 @@ test('any run of toggles, moves, resets, undos and restarts matches a simple mod
       model.map((other) => (other.id === id ? { id, enabled } : other));
 
     for (const [action, from, to] of steps) {
-      const app = require('@Modules/arrangement');
       const settings = app.getArrangement();
       if (action === 'toggle') {
         await perform(() => app.switchModule(settings[from].module, !settings[from].enabled));
@@ -88,7 +91,6 @@ const ordersOf = (ids) =>
 
 test('all 120 orders with all 32 on/off sets survive saving and loading', () => {
   const { getArrangement, saveArrangement } = reopen();
-  const { reloadSavedValues } = require('@Services/Storage/savedValue');
   const modules = Object.fromEntries(getArrangement().map(({ module }) => [module.id, module]));
   const survivors = new Set();
 
@@ -96,7 +98,7 @@ test('all 120 orders with all 32 on/off sets survive saving and loading', () => 
     for (let switches = 0; switches < 32; switches++) {
       const wanted = order.map((id, bit) => ({ id, enabled: Boolean(switches & (1 << bit)) }));
       saveArrangement(wanted.map(({ id, enabled }) => ({ module: modules[id], enabled })));
-      reloadSavedValues();
+      rereadStore();
       const loaded = JSON.stringify(plain(getArrangement()));
       if (loaded === JSON.stringify(wanted)) survivors.add(loaded);
     }
@@ -145,7 +147,6 @@ describe('stored modules are repaired', () => {
 
   test('from anything at all, to each module once', () => {
     const { getArrangement } = reopen();
-    const { reloadSavedValues } = require('@Services/Storage/savedValue');
     const item = fc.record({
       id: fc.constantFrom(...MODULE_IDS, 'tides'),
       enabled: fc.jsonValue(),
@@ -154,7 +155,7 @@ describe('stored modules are repaired', () => {
     fc.assert(
       fc.property(fc.oneof(fc.jsonValue(), fc.array(item)), (stored) => {
         save('modules', stored);
-        reloadSavedValues();
+        rereadStore();
         expect(
           plain(getArrangement())
             .map(({ id }) => id)

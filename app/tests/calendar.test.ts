@@ -105,7 +105,9 @@ test('an unreadable event costs only itself, and does not pass for a free day', 
 test("an event has its calendar's colour", async () => {
   await openCalendar([calendarEvent('Dentist', at('13:00'))]);
   expect(
-    JSON.stringify(screen.toJSON(), (key, value) => (key === 'refreshControl' ? undefined : value)),
+    JSON.stringify(screen.toJSON(), (key, value) =>
+      /^(refreshControl|List\w+Component|data)$/.test(key) ? undefined : value,
+    ),
   ).toContain('#30A9FF');
 });
 

@@ -16,7 +16,7 @@ import { ago, HOME, pastTrips, WORK } from './support/data';
 import { save, saved, setClock } from './support/phone';
 
 const openCommute = () => openBoard({ modules: ['commute'] });
-const samples = () => saved('commuteSamples.live') ?? [];
+const samples = () => saved('commuteSamples') ?? [];
 
 test('each drive time is kept as a sample, and old samples are pruned', async () => {
   save('commuteSamples.live', pastTrips([900], { recordedAt: ago(57 * DAY) }));

@@ -218,7 +218,7 @@ describe('the asset sheet', () => {
     await openSheet(hang);
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
     await wait(10 * SECOND);
-    expect(texts()).toEqual(expect.arrayContaining(['102.00', 'Offline — no data yet']));
+    expect(texts()).toEqual(expect.arrayContaining(['102.00', 'The server is not answering']));
 
     backend.answers['/history'] = reply(404);
     await tap('Retry');
@@ -226,7 +226,7 @@ describe('the asset sheet', () => {
 
     await setOnline(false);
     await tap('1W');
-    expect(texts()).toEqual(expect.arrayContaining(['Updated 07:00', 'Offline — no data yet']));
+    expect(texts()).toEqual(expect.arrayContaining(['Updated 07:00', 'No network']));
     expect(callsTo('/history')).toHaveLength(2);
   });
 });

@@ -24,11 +24,12 @@ const openNews = () => openBoard({ modules: ['news'] });
 const partial = (headlines) => reply(200, headlines, { 'x-partial': '1' });
 
 describe('the card', () => {
-  test('shows eight headlines, and opens one in the in-app browser', async () => {
+  test('shows three headlines, eight when open, and opens one in the in-app browser', async () => {
     backend.answers['/news'] = Array.from({ length: 20 }, (_, index) => headline(`Story ${index}`));
     await openNews();
+    expect(screen.getAllByRole('link')).toHaveLength(3);
+    await tap('5 more');
     expect(screen.getAllByRole('link')).toHaveLength(8);
-    expect(tile('news')).toBe('News, 8, headlines');
     await tap('Story 3');
     expect(recorded('browser')).toEqual(['https://news.example/Story%203']);
   });
@@ -39,7 +40,7 @@ describe('the card', () => {
     await leaveFor(3 * HOUR);
     expect(card('news')).toContain('Daily Example · World · 5 h');
     await leaveFor(20 * HOUR);
-    expect(card('news')).toContain(NOTHING_FRESH);
+    expect(card('news')).toEqual(['News', 'Offline — no data yet', 'No network']);
   });
 
   test('an empty result leads to the sources, and a failure is not an empty result', async () => {
@@ -90,7 +91,12 @@ describe('a partial reply', () => {
     expect(tile('news')).toBe('News, Loading');
     backend.answers['/news'] = reply(504);
     await wait(6 * SECOND);
-    expect(card('news')).toEqual(['News', 'Offline — no data yet', 'Retry']);
+    expect(card('news')).toEqual([
+      'News',
+      'Offline — no data yet',
+      'A news source is not answering',
+      'Retry',
+    ]);
   });
 });
 

@@ -67,7 +67,7 @@ describe('search', () => {
     expect(texts()).toContain('No places match “nowhere”. Check the spelling.');
     await setOnline(false);
     await type(HOME_SEARCH, 'elsewhere');
-    expect(texts()).toContain('Offline — no data yet');
+    expect(texts()).toContain('No network');
   });
 
   test.each([
@@ -140,7 +140,7 @@ test('places under 200 m apart are refused, and the text is kept', async () => {
 test('a new label keeps the samples, and a new spot clears them and loads at once', async () => {
   await openPlaces([HOME, WORK], ['commute']);
   await tap('School');
-  expect(saved('commuteSamples.live')).toHaveLength(4);
+  expect(saved('commuteSamples')).toHaveLength(4);
 
   await type(HOME_SEARCH, '51.45, -0.97');
   await tap('Use these coordinates');
@@ -158,6 +158,6 @@ test('removing a place clears the samples and the drive time', async () => {
   await openPlaces([HOME, WORK], ['commute']);
   await tap('Remove Work');
   await backToBoard();
-  expect(saved('commuteSamples.live')).toEqual([]);
+  expect(saved('commuteSamples')).toEqual([]);
   expect(card('commute')).toContain('Set home and destination');
 });

@@ -10,7 +10,7 @@ import { phone, setClock } from './support/phone';
 beforeEach(() => {
   Object.entries(store).forEach(([key, entry]) => phone.store.set(key, JSON.stringify(entry)));
   phone.access = { location: 'granted', calendar: 'denied', notifications: 'granted' };
-  setClock('2026-03-10T07:20');
+  setClock('2026-03-10T07:15:25');
 });
 
 test('its board opens offline, as it was left', async () => {

@@ -4,9 +4,10 @@ import { useAssets } from 'expo-asset';
 
 import { THEMES } from '@Constants/palette';
 import { Themed } from '@Contexts/theme';
+import { provideChunks } from '@Routes/chunks';
 import { changePreferences } from '@Services/Saved/preferences';
 
-import MapPreview from './MapPreview';
+import { MapPreview } from './MapPreview';
 
 jest.mock('expo-asset', () => ({ ...jest.requireActual('expo-asset'), useAssets: jest.fn() }));
 
@@ -24,6 +25,7 @@ function showHome() {
 }
 
 beforeEach(() => {
+  provideChunks();
   useAssets.mockReturnValue([[{ localUri: 'file:///cache/world.pmtiles' }], undefined]);
 });
 

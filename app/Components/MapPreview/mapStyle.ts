@@ -7,7 +7,7 @@ const from = (layer: 'sea' | 'land' | 'lakes' | 'borders') => ({
   'source-layer': layer,
 });
 
-/** Has no text layers, because those would need glyph files. MapFrame draws the names. */
+/** Has no text layers, because those would need glyph files. MapPreview draws the names. */
 export function mapStyle(tilesUri: string, colors: Theme['colors']) {
   const water = { 'fill-color': colors.weather, 'fill-opacity': 0.24, 'fill-antialias': false };
   const shore = { 'line-color': colors.weather, 'line-opacity': 0.4 };

@@ -9,7 +9,7 @@ import { useNow } from '@Hooks/useNow';
 import { useTheme } from '@Hooks/useTheme';
 import { deviceCalendar } from '@Services/Device/calendar';
 import { obtain } from '@Services/Device/permissions';
-import { rereadDevice } from '@Services/Engine/refresh';
+import { rereadDevice } from '@Services/Engine/engine';
 import { usePreference } from '@Services/Saved/preferences';
 import type { DeviceEvent } from '@Types/calendar';
 import { timeText } from '@Utils/time';
@@ -41,7 +41,7 @@ export function CalendarCard() {
 }
 
 function AccessPrompt() {
-  if (!deviceCalendar) return <Prompt message="The calendar needs the phone app" />;
+  if (!deviceCalendar) return null;
   const { permission } = deviceCalendar;
   return (
     <Prompt message="Allow calendar access" detail="Your events never leave this phone.">

@@ -1,17 +1,21 @@
+import { deviceCalendar } from '@Services/Device/calendar';
 import type { BoardModule } from '@Types/boardModule';
 
 import { CalendarCard } from './CalendarCard';
 import { CalendarTile } from './CalendarTile';
-import { sampleEventsOn } from './sample';
-import { useCalendarSummary } from './useAgenda';
+import { demoEventsOn } from './demo';
+import { agendaSource, useCalendarSummary } from './useAgenda';
 
 export const calendar: BoardModule = {
   id: 'calendar',
   title: 'Calendar',
   icon: 'calendar-clear',
   accent: 'calendar',
+  sources: [agendaSource],
   Card: CalendarCard,
+  height: (open) => (open ? 200 : 110),
   Tile: CalendarTile,
   useSummary: useCalendarSummary,
-  fillSample: () => sampleEventsOn.set(true),
+  unavailable: () => (demoEventsOn.get() || deviceCalendar ? undefined : 'needs the phone app'),
+  fillDemo: () => demoEventsOn.set(true),
 };

@@ -1,13 +1,13 @@
+import { MINUTE } from '@Constants/durations';
 import { useModuleState } from '@Hooks/useModuleState';
-import { useNow } from '@Hooks/useNow';
-import { useDataSource } from '@Services/Backend/dataSource';
 import { deviceCalendar } from '@Services/Device/calendar';
 import type { DeviceEvent } from '@Types/calendar';
+import type { ModuleSource } from '@Types/moduleSource';
 import type { ModuleState } from '@Types/moduleState';
 import { countText } from '@Utils/lists';
 
+import { demoEvents, demoEventsOn } from './demo';
 import { dayAround, todaysEvents } from './rules';
-import { sampleEvents, sampleEventsOn } from './sample';
 
 /** Null without access. */
 async function readDevice(now: number): Promise<DeviceEvent[] | null> {
@@ -16,16 +16,21 @@ async function readDevice(now: number): Promise<DeviceEvent[] | null> {
   return todaysEvents(await deviceCalendar.eventsAround(start, end), now);
 }
 
-export function useAgenda(): ModuleState<DeviceEvent[]> {
-  const now = useNow();
-  const inDemo = useDataSource() === 'sample';
-  const sampled = sampleEventsOn.use() && inDemo;
+export const agendaSource: ModuleSource<DeviceEvent[] | null> = {
+  name: 'calendar',
+  interval: () => 2 * MINUTE,
+  request(now) {
+    const demo = demoEventsOn.get();
+    if (!demo && !deviceCalendar) return null;
+    return {
+      inputs: `${+dayAround(now).start} ${demo}`,
+      load: async () => ({ payload: demo ? demoEvents(now) : await readDevice(now) }),
+    };
+  },
+};
 
-  const state = useModuleState<DeviceEvent[] | null>({
-    slot: 'calendar',
-    inputs: sampled || deviceCalendar ? `${+dayAround(now).start} ${sampled}` : null,
-    load: async () => (sampled ? sampleEvents(now) : readDevice(now)),
-  });
+export function useAgenda(): ModuleState<DeviceEvent[]> {
+  const state = useModuleState(agendaSource);
   if (!('payload' in state)) return state;
   return state.payload ? { ...state, payload: state.payload } : { status: 'needsSetup' };
 }

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
-import { CreditLink } from '@Components/CreditLink';
 import { Icon } from '@Components/Icon';
 import { Label } from '@Components/Label';
 import { Prompt } from '@Components/Prompt';
@@ -15,7 +14,7 @@ import { goTo } from '@Services/navigator';
 import { usePreference } from '@Services/Saved/preferences';
 import { timeText } from '@Utils/time';
 
-import { congestionOf, delayText, etaMinutes } from './rules';
+import { congestionOf, delayText, etaMinutes, isOutdated, TRAFFIC_LIFETIME } from './rules';
 import { swapDirection, type Trip, useCommute } from './useCommute';
 
 const CONGESTION_TONES = { Clear: 'up', Moderate: 'warning', Heavy: 'down' } as const;
@@ -48,29 +47,38 @@ export function CommuteCard() {
         )
       }
     >
-      {(trip) => (trip ? <Drive trip={trip} /> : placesPrompt('No route found', 'Check places'))}
+      {(trip, { updatedAt }) =>
+        trip ? (
+          <Drive trip={trip} loadedAt={updatedAt} />
+        ) : (
+          placesPrompt('No route found', 'Check places')
+        )
+      }
     </CardFrame>
   );
 }
 
-function Drive({ trip }: { trip: Trip }) {
+function Drive({ trip, loadedAt }: { trip: Trip; loadedAt: number }) {
+  const now = useNow(loadedAt + TRAFFIC_LIFETIME);
+  const outdated = isOutdated(trip.liveTraffic, loadedAt, now);
   const minutes = etaMinutes(trip.durationSec);
-  const arrival = timeText(useNow() + minutes * 60 * SECOND, usePreference('clock'));
+  const arrival = timeText(now + minutes * 60 * SECOND, usePreference('clock'));
   return (
     <>
       <Row wrap spread accessible>
-        <Label variant="hero">
+        <Label variant="hero" tone={outdated ? 'muted' : 'text'}>
           {minutes}
           <Label variant="strong"> min</Label>
         </Label>
-        <View style={styles.traffic}>
-          <Traffic trip={trip} />
-          <Label variant="note" tone="muted">
-            Arrive {arrival}
-          </Label>
-        </View>
+        {!outdated && (
+          <View style={styles.traffic}>
+            <Traffic trip={trip} />
+            <Label variant="note" tone="muted">
+              Arrive {arrival}
+            </Label>
+          </View>
+        )}
       </Row>
-      <CreditLink credit={trip.credit} />
     </>
   );
 }

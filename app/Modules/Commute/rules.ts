@@ -1,13 +1,24 @@
-import { DAY } from '@Constants/durations';
-import type { CommuteSample, Direction } from '@Services/Saved/commuteSamples';
+import { DAY, MINUTE } from '@Constants/durations';
 import { MINUS } from '@Utils/text';
 import { isoDay, millis, wallClock } from '@Utils/time';
+
+import type { CommuteSample, Direction } from './samples';
 
 const SAMPLE_LIFETIME = 8 * 7 * DAY;
 const MIN_SAMPLES = 3;
 
-export const isCurrent = ({ recordedAt }: CommuteSample, now: number) =>
-  now - millis(recordedAt) <= SAMPLE_LIFETIME;
+/** Traffic that is older says nothing about now. */
+export const TRAFFIC_LIFETIME = 15 * MINUTE;
+
+const hasExpired = ({ recordedAt }: CommuteSample, now: number) =>
+  now - millis(recordedAt) > SAMPLE_LIFETIME;
+
+/** Samples go only when the server's clock agrees, so that a wrong clock erases nothing. */
+export const withoutExpired = (samples: CommuteSample[], now: number, serverNow: number) =>
+  samples.filter((sample) => !(hasExpired(sample, now) && hasExpired(sample, serverNow)));
+
+export const isOutdated = (liveTraffic: boolean | undefined, loadedAt: number, now: number) =>
+  liveTraffic !== false && (now < loadedAt || now - loadedAt > TRAFFIC_LIFETIME);
 
 export function sampleOf(
   direction: Direction,
@@ -37,7 +48,8 @@ export function usualSeconds(samples: CommuteSample[], direction: Direction, now
         sample.direction === direction &&
         sample.weekday === weekday &&
         Math.abs(sample.hour - hour) <= 1 &&
-        isCurrent(sample, now),
+        millis(sample.recordedAt) <= now &&
+        !hasExpired(sample, now),
     )
     .map(({ durationSec }) => durationSec)
     .sort((a, b) => a - b);

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { deferred } from '@Components/deferred';
 import { CARD_PADDING } from '@Constants/metrics';
-import { useAfterFirstPaint } from '@Hooks/useAfterFirstPaint';
 import { announce } from '@Services/Device/announce';
-import type { WatchedAsset } from '@Services/Saved/watchlist';
+import type { WatchedAsset } from './watchlist';
 import { openSheet } from '@Services/sheets';
 import { keyProps } from '@Utils/keys';
 
@@ -22,10 +21,8 @@ function StillPage({ assets, index, onOpen, onTurn }: SwipedPagesProps) {
   );
 }
 
-const SwipedPages = deferred(async () => (await import('./SwipedPages')).SwipedPages, {
-  Meanwhile: StillPage,
-});
-const AssetSheet = deferred(async () => (await import('./AssetSheet')).AssetSheet);
+const SwipedPages = deferred('SwipedPages', StillPage);
+const AssetSheet = deferred('AssetSheet');
 
 export const PAGER_HEIGHT = PAGE_HEIGHT + DOTS_HEIGHT;
 
@@ -36,7 +33,6 @@ interface AssetPagerProps {
 }
 
 export function AssetPager({ assets, index, showPage }: AssetPagerProps) {
-  const Pages = useAfterFirstPaint() ? SwipedPages : StillPage;
   const onOpen = useCallback(
     ({ symbol }: WatchedAsset) =>
       openSheet('Asset details', <AssetSheet symbol={symbol} onSwitch={showPage} />),
@@ -67,7 +63,7 @@ export function AssetPager({ assets, index, showPage }: AssetPagerProps) {
       })}
       style={styles.pager}
     >
-      <Pages
+      <SwipedPages
         // A new list starts on the right page, rather than sliding there.
         key={assets.map(({ symbol }) => symbol).join()}
         {...{ assets, index, showPage, onOpen, onTurn }}

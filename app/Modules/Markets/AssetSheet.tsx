@@ -9,7 +9,7 @@ import { Touchable } from '@Components/Touchable';
 import { useMomentText } from '@Hooks/useMomentText';
 import { useNow } from '@Hooks/useNow';
 import { themedStyles } from '@Hooks/useTheme';
-import type { WatchedAsset } from '@Services/Saved/watchlist';
+import type { WatchedAsset } from './watchlist';
 import type { ModuleState } from '@Types/moduleState';
 import { payloadOf } from '@Utils/payloads';
 

@@ -17,8 +17,9 @@ import { GUTTER, SHEET_PADDING } from '@Constants/metrics';
 import { useBackendQuery } from '@Hooks/useBackendQuery';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { useMomentText } from '@Hooks/useMomentText';
-import { getFromBackend, nullIfNotFound } from '@Services/Backend/client';
-import type { WatchedAsset } from '@Services/Saved/watchlist';
+import { getFromBackend } from '@Services/Backend/client';
+import { nullIfNotFound } from '@Services/Backend/failure';
+import type { WatchedAsset } from './watchlist';
 import { payloadOf } from '@Utils/payloads';
 import { millis } from '@Utils/time';
 

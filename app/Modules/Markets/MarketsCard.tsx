@@ -4,7 +4,7 @@ import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
 import { Prompt } from '@Components/Prompt';
 import { goTo } from '@Services/navigator';
-import { watchlist } from '@Services/Saved/watchlist';
+import { watchlist } from './watchlist';
 
 import { AssetPager, PAGER_HEIGHT } from './AssetPager';
 import { SessionNote } from './SessionNote';

@@ -10,7 +10,7 @@ import { Touchable } from '@Components/Touchable';
 import { CARD_PADDING } from '@Constants/metrics';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { useMomentText } from '@Hooks/useMomentText';
-import type { WatchedAsset } from '@Services/Saved/watchlist';
+import type { WatchedAsset } from './watchlist';
 import type { ModuleState } from '@Types/moduleState';
 import { actionProps } from '@Utils/actions';
 import { payloadOf } from '@Utils/payloads';

@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { PageDots } from '@Components/PageDots';
 import { Pager } from '@Components/Pager';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
-import type { WatchedAsset } from '@Services/Saved/watchlist';
+import type { WatchedAsset } from './watchlist';
 
 import { DOTS_HEIGHT, PAGE_HEIGHT, QuotePage, type QuotePageProps } from './QuotePage';
 import { RollingPrice } from './RollingPrice';

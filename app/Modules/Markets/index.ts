@@ -1,22 +1,43 @@
-import { watchlist } from '@Services/Saved/watchlist';
+import { MAX_WATCHED_ASSETS } from '@morning-board/contract';
+
+import { deferred } from '@Components/deferred';
 import type { BoardModule } from '@Types/boardModule';
 import { countText } from '@Utils/lists';
 
 import { MarketsCard } from './MarketsCard';
 import { MarketsTile } from './MarketsTile';
 import { watchStarterAssets } from './starterAssets';
+import { quotesSource } from './useQuotes';
+import { watchlist } from './watchlist';
+
+declare module '@Types/navigation' {
+  interface RouteParams {
+    Assets: undefined;
+  }
+}
 
 export const markets: BoardModule = {
   id: 'markets',
   title: 'Markets',
   icon: 'stats-chart',
   accent: 'markets',
-  settings: { page: 'Assets', title: 'Assets' },
+  sources: [quotesSource],
+  settings: {
+    route: 'Assets',
+    title: 'Assets',
+    icon: 'stats-chart-outline',
+    Page: deferred('AssetsScreen'),
+    useValue() {
+      const { length } = watchlist.use();
+      return length > 0 ? `${length} of ${MAX_WATCHED_ASSETS}` : 'None';
+    },
+  },
   Card: MarketsCard,
+  height: (open) => (open ? 120 + 44 * watchlist.get().length : 144),
   Tile: MarketsTile,
   useSummary() {
     const { length } = watchlist.use();
     return length > 0 ? countText(length, 'asset') : 'Needs setup';
   },
-  fillSample: watchStarterAssets,
+  fillDemo: watchStarterAssets,
 };

@@ -1,9 +1,9 @@
 import type { Quote, QuoteEntry } from '@morning-board/contract';
 
 import { MINUTE } from '@Constants/durations';
-import { awaitingReply } from '@Services/Backend/failure';
-import type { Loaded } from '@Services/Engine/moduleSource';
+import type { Loaded } from '@Types/moduleSource';
 import type { ModuleState } from '@Types/moduleState';
+import { withoutData } from '@Utils/payloads';
 import { isoDay, millis, wallClock } from '@Utils/time';
 
 const DELAYED_AFTER = 30 * MINUTE;
@@ -47,7 +47,6 @@ export function keepLastQuotes(entries: QuoteEntry[], previous: Loaded<QuoteEntr
 export function stateOfSymbol(
   all: ModuleState<QuoteEntry[]>,
   symbol: string,
-  online: boolean,
 ): ModuleState<Quote | null> {
   if (!('payload' in all)) return all;
   const entry = all.payload.find((candidate) => candidate.symbol === symbol);
@@ -62,5 +61,5 @@ export function stateOfSymbol(
   }
   if (entry && 'notFound' in entry) return { ...all, payload: null };
   if (entry) return { status: 'error', message: 'No quote right now' };
-  return awaitingReply({ online, failed: all.retry !== undefined });
+  return withoutData(all);
 }

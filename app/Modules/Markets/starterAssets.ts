@@ -1,4 +1,4 @@
-import { setWatchlist, watchlist } from '@Services/Saved/watchlist';
+import { setWatchlist, watchlist } from './watchlist';
 
 export function watchStarterAssets() {
   if (watchlist.get().length > 0) return;

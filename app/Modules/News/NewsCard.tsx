@@ -1,3 +1,4 @@
+import type { Headline } from '@morning-board/contract';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,24 +7,46 @@ import { CardFrame } from '@Components/CardFrame';
 import { Label } from '@Components/Label';
 import { Prompt } from '@Components/Prompt';
 import { Touchable } from '@Components/Touchable';
+import { TEXT_VARIANTS } from '@Constants/typography';
+import { useModuleSlot } from '@Contexts/moduleSlot';
 import { useNow } from '@Hooks/useNow';
 import { openPage } from '@Services/Device/browser';
 import { goTo } from '@Services/navigator';
+import { payloadOf } from '@Utils/payloads';
 import { capitalise } from '@Utils/text';
 
-import { ageText, freshHeadlines, MAX_HEADLINES } from './rules';
+import { useRecordLook } from './lastLook';
+import { ageText, CLOSED_HEADLINES, fairMix, OPEN_HEADLINES } from './rules';
 import { useNews } from './useNews';
 
-const LIST_HEIGHT = MAX_HEADLINES * 60;
+const NOTHING_FRESH = 'No fresh headlines from your sources';
+const CLOSED_LINES = 2;
+const ROW_PADDING = 2;
+const ROW_HEIGHT =
+  CLOSED_LINES * TEXT_VARIANTS.line.lineHeight + TEXT_VARIANTS.fine.lineHeight + 2 * ROW_PADDING;
+
+const spoken = (headlines: Headline[]) =>
+  fairMix(headlines, CLOSED_HEADLINES)
+    .map(({ title }) => title)
+    .join('; ') || NOTHING_FRESH;
 
 export function NewsCard() {
   const now = useNow();
+  const { open } = useModuleSlot();
+  const state = useNews();
+  useRecordLook('payload' in state ? state.updatedAt : undefined, now);
+  const more = Math.min(payloadOf(state)?.length ?? 0, OPEN_HEADLINES) - CLOSED_HEADLINES;
+
   return (
-    <CardFrame state={useNews()} height={LIST_HEIGHT}>
-      {({ headlines }) => {
-        const fresh = freshHeadlines(headlines, now);
-        if (fresh.length > 0) {
-          return fresh.map((headline) => (
+    <CardFrame
+      state={state}
+      height={CLOSED_HEADLINES * ROW_HEIGHT}
+      note={!open && more > 0 && `${more} more`}
+      spoken={spoken}
+    >
+      {(headlines) =>
+        headlines.length > 0 ? (
+          fairMix(headlines, open ? OPEN_HEADLINES : CLOSED_HEADLINES).map((headline) => (
             <HeadlineRow
               key={headline.url}
               title={headline.title}
@@ -33,30 +56,34 @@ export function NewsCard() {
                 capitalise(headline.category),
                 ageText(headline, now),
               ].join(' · ')}
+              whole={open}
             />
-          ));
-        }
-        return (
-          <Prompt message="No fresh headlines from your sources">
+          ))
+        ) : (
+          <Prompt message={NOTHING_FRESH}>
             <PillButton kind="quiet" title="Choose sources" onPress={() => goTo('NewsSources')} />
           </Prompt>
-        );
-      }}
+        )
+      }
     </CardFrame>
   );
 }
 
-const HeadlineRow = memo(function HeadlineRow({
-  title,
-  url,
-  byline,
-}: Record<'title' | 'url' | 'byline', string>) {
+interface HeadlineRowProps extends Record<'title' | 'url' | 'byline', string> {
+  whole: boolean;
+}
+
+const HeadlineRow = memo(function HeadlineRow({ title, url, byline, whole }: HeadlineRowProps) {
   return (
-    <Touchable role="link" onPress={() => openPage(url)} style={styles.row}>
-      <Label variant="strong" style={styles.title}>
+    <Touchable
+      role="link"
+      onPress={() => openPage(url)}
+      style={[styles.row, whole && styles.whole]}
+    >
+      <Label variant="line" numberOfLines={whole ? undefined : CLOSED_LINES}>
         {title}
       </Label>
-      <Label variant="caption" tone="muted">
+      <Label variant="fine" tone="muted">
         {byline}
       </Label>
     </Touchable>
@@ -64,6 +91,7 @@ const HeadlineRow = memo(function HeadlineRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: 5, gap: 1 },
-  title: { fontSize: 15.5 },
+  // Short headlines share out the room that long ones would need, so new ones move no other card.
+  row: { flexGrow: 1, justifyContent: 'center', paddingVertical: ROW_PADDING },
+  whole: { paddingVertical: 5 },
 });

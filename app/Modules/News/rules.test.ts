@@ -2,7 +2,7 @@ import { DAY, HOUR, MINUTE } from '@Constants/durations';
 
 import { ago, headline } from '../../tests/support/data';
 import { describeInEachZone } from '../../tests/support/phone';
-import { ageText, freshHeadlines } from './rules';
+import { ageText, fairMix, freshHeadlines } from './rules';
 
 const aged = (title, age, fields = {}) => headline(title, { publishedAt: ago(age), ...fields });
 const titles = (headlines) => freshHeadlines(headlines, Date.now()).map(({ title }) => title);
@@ -52,5 +52,7 @@ test('equal titles under changing links make one row, whatever their case', () =
 
 test('repeats do not use up the eight rows', () => {
   const stories = Array.from({ length: 9 }, (_, index) => aged(`Story ${index}`, index));
-  expect(titles([...stories, ...stories])).toEqual(stories.slice(0, 8).map(({ title }) => title));
+  expect(fairMix(freshHeadlines([...stories, ...stories], Date.now()), 8)).toEqual(
+    stories.slice(0, 8),
+  );
 });

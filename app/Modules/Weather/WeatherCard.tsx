@@ -1,33 +1,33 @@
 import type { WeatherSnapshot } from '@morning-board/contract';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
-import { CreditLink } from '@Components/CreditLink';
 import { Icon } from '@Components/Icon';
 import { Label } from '@Components/Label';
 import { Prompt } from '@Components/Prompt';
 import { Row } from '@Components/Row';
 import { Touchable } from '@Components/Touchable';
+import { useModuleSlot } from '@Contexts/moduleSlot';
 import { useNow } from '@Hooks/useNow';
 import { locationPermission } from '@Services/Device/location';
 import { obtain } from '@Services/Device/permissions';
-import { rereadDevice } from '@Services/Engine/refresh';
+import { rereadDevice, settled } from '@Services/Engine/engine';
 import { goTo } from '@Services/navigator';
 import { notify } from '@Services/notices';
 import { preferences } from '@Services/Saved/preferences';
 import { payloadOf } from '@Utils/payloads';
 
-import { devicePoint } from './devicePoint';
 import { HourStrip } from './HourStrip';
+import { locationSource, savedLocation } from './location';
 import { adviceFor, nextTwelveHours, skyIcon, temperatureText } from './rules';
 import { useWeather } from './useWeather';
 
 async function locateDevice() {
   if (!(await obtain(locationPermission))) return;
   await rereadDevice();
-  if (!devicePoint.get())
+  await settled(locationSource);
+  if (!savedLocation.get()?.payload)
     notify('Could not find your location. Check that location is on, or set Home.');
 }
 
@@ -59,7 +59,7 @@ export function WeatherCard() {
 }
 
 function Forecast({ weather, now }: { weather: WeatherSnapshot; now: number }) {
-  const [stripOpen, setStripOpen] = useState(false);
+  const { open: stripOpen, toggle } = useModuleSlot();
   const { tempUnit, clock } = preferences.use();
   const [current, high, low] = [weather.currentTemp, weather.high, weather.low].map((celsius) =>
     temperatureText(celsius, tempUnit),
@@ -72,7 +72,7 @@ function Forecast({ weather, now }: { weather: WeatherSnapshot; now: number }) {
         aria-label={`${current}, ${weather.shortForecast}. High ${high}, low ${low}. ${advice}`}
         aria-expanded={stripOpen}
         accessibilityHint="Shows the next 12 hours"
-        onPress={() => setStripOpen(!stripOpen)}
+        onPress={toggle}
         style={styles.summary}
       >
         <Row>
@@ -88,7 +88,6 @@ function Forecast({ weather, now }: { weather: WeatherSnapshot; now: number }) {
         <Label variant="strong">{advice}</Label>
       </Touchable>
       {stripOpen && <HourStrip hours={nextTwelveHours(weather, now)} />}
-      <CreditLink credit={weather.credit} />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { BoardModule } from '@Types/boardModule';
 
-import { useWeatherSummary } from './useWeather';
+import { locationSource } from './location';
+import { forecastSource, useWeatherSummary } from './useWeather';
 import { WeatherCard } from './WeatherCard';
 import { WeatherTile } from './WeatherTile';
 
@@ -9,8 +10,9 @@ export const weather: BoardModule = {
   title: 'Weather',
   icon: 'partly-sunny',
   accent: 'weather',
-  settings: { page: 'Units', title: 'Units' },
+  sources: [locationSource, forecastSource],
   Card: WeatherCard,
+  height: (open) => (open ? 190 : 102),
   Tile: WeatherTile,
   useSummary: useWeatherSummary,
 };

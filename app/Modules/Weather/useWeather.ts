@@ -3,50 +3,63 @@ import * as z from 'zod/mini';
 
 import { MINUTE } from '@Constants/durations';
 import { useModuleState } from '@Hooks/useModuleState';
-import { getFromBackend, nullIfNotFound } from '@Services/Backend/client';
-import { usePlace } from '@Services/Saved/places';
+import { getFromBackend } from '@Services/Backend/client';
+import { nullIfNotFound } from '@Services/Backend/failure';
+import { storedCache } from '@Services/Engine/cache';
+import { getPlace, usePlace } from '@Services/Saved/places';
+import type { ModuleSource } from '@Types/moduleSource';
 import type { ModuleState } from '@Types/moduleState';
-import { coarsen, metresBetween, type Point, pointText } from '@Utils/geo';
+import { coarsen, metresBetween, pointText } from '@Utils/geo';
 
-import { devicePoint, devicePointChecked, locationSource } from './devicePoint';
+import { locationSource, savedLocation } from './location';
 
+const INTERVAL = 15 * MINUTE;
 /** A forecast from this near is worth showing, as stale, until the exact one arrives. */
 const SAME_WEATHER_METRES = 50_000;
 
-const payloadSchema = z.nullable(weatherSchema);
+const cache = storedCache({ name: 'weather', version: 1, schema: z.nullable(weatherSchema) });
 
 /** The payload is null outside the provider's coverage. */
-export function useWeather(): ModuleState<WeatherSnapshot | null> {
-  const locating = useModuleState(locationSource).status === 'loading';
-  const home = usePlace('home');
-  const pointFor = (device: Point | undefined) => device ?? (home && coarsen(home));
-  const point = pointFor(devicePoint.use());
-  const inputs = point ? pointText(point) : null;
-
-  const state = useModuleState<WeatherSnapshot | null>({
-    slot: 'weather',
-    inputs,
-    async load(signal, previous) {
+export const forecastSource: ModuleSource<WeatherSnapshot | null> = {
+  name: 'weather',
+  interval: () => INTERVAL,
+  remote: {
+    provider: 'The weather service',
+    minInterval: INTERVAL,
+    creditOf: (saved) => saved?.credit,
+    staleSince: (saved) => (saved?.stale ? saved.fetchedAt : undefined),
+  },
+  request() {
+    const device = savedLocation.get()?.payload;
+    const place = device ?? getPlace('home');
+    if (!place) return null;
+    const point = coarsen(place);
+    const inputs = pointText(point);
+    return {
+      inputs,
+      cache,
       // Asking again for Home gives nothing away, so that need not wait for the device.
-      if (devicePoint.get() || previous?.inputs !== inputs) await devicePointChecked();
-      const checked = pointFor(devicePoint.get());
-      // The new point gets a load of its own, and the old one must not leave the phone.
-      if (!point || !checked || pointText(checked) !== inputs) throw new Error('Moved');
-      const params = { lat: point.latitude, lon: point.longitude };
-      return getFromBackend('/weather', weatherSchema, { params, signal }).catch(nullIfNotFound);
-    },
-    remote: {
-      schema: payloadSchema,
-      minInterval: 15 * MINUTE,
-      standsIn: (saved) => !!saved && !!point && metresBetween(saved, point) < SAME_WEATHER_METRES,
-      staleSince: (saved) => (saved?.stale ? saved.fetchedAt : undefined),
-    },
-  });
-  return !point && locating ? { status: 'loading' } : state;
+      dependsOn: (previous) => (device || previous?.inputs !== inputs ? locationSource : undefined),
+      standIn: (saved) =>
+        saved && metresBetween(saved, point) < SAME_WEATHER_METRES ? saved : undefined,
+      async load({ signal }) {
+        const params = { lat: point.latitude, lon: point.longitude };
+        const forecast = getFromBackend('/weather', weatherSchema, { params, signal });
+        return { payload: await forecast.catch(nullIfNotFound) };
+      },
+    };
+  },
+};
+
+export function useWeather(): ModuleState<WeatherSnapshot | null> {
+  const location = useModuleState(locationSource);
+  const locating = 'payload' in location ? location.awaitsRest : location.status === 'loading';
+  const state = useModuleState(forecastSource);
+  return state.status === 'needsSetup' && locating ? { status: 'loading' } : state;
 }
 
 export function useWeatherSummary() {
   const home = usePlace('home');
-  if (devicePoint.use()) return 'Current location';
+  if (savedLocation.use()?.payload) return 'Current location';
   return home ? 'At Home' : 'Needs setup';
 }

@@ -1,95 +1,118 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { AccessibilityInfo, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { AccessibilityInfo, RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@Components/Banner';
 import { PillButton } from '@Components/Buttons';
 import { Prompt } from '@Components/Prompt';
-import { Screen, useScrollPadding } from '@Components/Screen';
-import { GUTTER } from '@Constants/metrics';
+import type { DragListHandle } from '@Components/Reorder/DragList';
+import { Screen } from '@Components/Screen';
+import { CARD_GAP, GUTTER } from '@Constants/metrics';
 import { useTheme } from '@Hooks/useTheme';
 import { shownModules, useArrangement } from '@Modules/arrangement';
-import { SampleBanner } from '@Modules/SampleBanner';
+import { DemoBanner } from '@Modules/DemoBanner';
 import { useOnline, usePresence } from '@Services/Device/presence';
-import { refreshBoard, refreshOnForeground, rereadDevice } from '@Services/Engine/refresh';
+import { refreshBoard } from '@Services/Engine/engine';
 import { goTo } from '@Services/navigator';
+import type { BoardModule } from '@Types/boardModule';
 
-import { BoardHeader } from './BoardHeader';
-import { CardSlot } from './CardSlot';
-import { GlanceRow } from './GlanceRow';
-import { SlotGroup } from './MovingSlot';
+import { BoardHeader } from './Components/BoardHeader';
+import { CardList, type CardListProps } from './Components/CardList';
+import { CardSlot } from './Components/CardSlot';
+import { CreditsLine } from './Components/CreditsLine';
+import { GlanceRow } from './Components/GlanceRow';
+import { SlotGroup } from './Components/MovingSlot';
+import { useArrangingHint } from './hooks/useArrangingHint';
+import { useBoardLayout } from './hooks/useBoardLayout';
+import { useOverflow } from './hooks/useOverflow';
 
 function reportBoardShown() {
   usePresence.setState({ boardShown: true });
-  void rereadDevice();
   return () => usePresence.setState({ boardShown: false });
 }
 
 export function BoardScreen() {
   const modules = shownModules(useArrangement());
+  const { columns, cardWidth, boardWidth } = useBoardLayout(modules);
+  const idsByColumn = columns.map((column) => column.map(({ module }) => module.id));
+  const { overflows, measured } = useOverflow(idsByColumn, ['header', 'banners']);
   const online = useOnline();
   const { muted } = useTheme().colors;
+  const { bottom } = useSafeAreaInsets();
   useFocusEffect(reportBoardShown);
-  useEffect(refreshOnForeground, []);
+  useArrangingHint(modules.length > 1);
 
   const [refreshing, setRefreshing] = useState(false);
-  const refresh = useCallback(() => {
+  function refresh() {
     setRefreshing(true);
     void refreshBoard().finally(() => setRefreshing(false));
-  }, []);
+  }
 
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const cards = useRef(new Map<string, View | null>()).current;
-  const showCard = useCallback(
-    async (id: string) => {
-      const animated = !(await AccessibilityInfo.isReduceMotionEnabled());
-      if (!content.current) return;
-      cards
-        .get(id)
-        ?.measureLayout(content.current, (_x, y) =>
-          scroller.current?.scrollTo({ y: y - GUTTER, animated }),
-        );
-    },
-    [cards],
+  const list = useRef<DragListHandle>(null);
+  async function showCard({ id }: BoardModule) {
+    const column = idsByColumn.find((ids) => ids.includes(id)) ?? [];
+    const offset = measured.heightOf(['banners', ...column.slice(0, column.indexOf(id))]);
+    list.current?.scrollTo(offset, !(await AccessibilityInfo.isReduceMotionEnabled()));
+  }
+
+  const renderCard: CardListProps['renderCard'] = ({ module, open, unavailable }, drag) => (
+    <CardSlot
+      key={module.id}
+      {...{ module, open, unavailable, measured, ...drag }}
+      index={modules.indexOf(module)}
+      count={modules.length}
+      width={cardWidth}
+    />
   );
 
+  const working = columns.flat().flatMap(({ module, unavailable }) => (unavailable ? [] : module));
   return (
-    <Screen>
-      <BoardHeader refreshing={refreshing} onRefresh={refresh} />
-      <ScrollView
-        ref={scroller}
-        testID="board"
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={useScrollPadding()}
-        refreshControl={
-          <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={muted} />
-        }
-      >
-        <View ref={content} collapsable={false} style={styles.content}>
-          <SampleBanner />
-          {!online && (
-            <Banner
-              testID="offline-banner"
-              icon="cloud-offline"
-              text="You are offline. Showing saved data."
-            />
-          )}
-          <SlotGroup style={styles.content}>
-            <GlanceRow modules={modules} onShow={showCard} />
-            {modules.map((module) => (
-              <CardSlot key={module.id} module={module} cards={cards} />
-            ))}
-          </SlotGroup>
-          {modules.length === 0 && (
-            <Prompt message="No modules on. Open Settings to add some.">
-              <PillButton title="Open Settings" onPress={() => goTo('Settings')} />
-            </Prompt>
-          )}
-        </View>
-      </ScrollView>
+    <Screen maxWidth={boardWidth}>
+      <View {...measured.track('header')} collapsable={false} style={styles.header}>
+        <BoardHeader modules={modules} refreshing={refreshing} onRefresh={refresh} />
+      </View>
+      <SlotGroup arrangement={idsByColumn.join()} style={styles.body}>
+        {overflows && <GlanceRow modules={working} width={boardWidth} onShow={showCard} />}
+        <CardList
+          ref={list}
+          columns={columns}
+          renderCard={renderCard}
+          contentStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom }}
+          refreshControl={
+            <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={muted} />
+          }
+          header={
+            <View {...measured.track('banners')} collapsable={false}>
+              <DemoBanner style={styles.banner} />
+              {!online && (
+                <Banner
+                  slim
+                  testID="offline-banner"
+                  icon="cloud-offline"
+                  text="You are offline. Showing saved data."
+                  style={styles.banner}
+                />
+              )}
+            </View>
+          }
+          footer={
+            modules.length > 0 ? (
+              <CreditsLine modules={modules} />
+            ) : (
+              <Prompt message="No modules on. Open Settings to add some.">
+                <PillButton title="Open Settings" onPress={() => goTo('Settings')} />
+              </Prompt>
+            )
+          }
+        />
+      </SlotGroup>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: GUTTER } });
+const styles = StyleSheet.create({
+  header: { zIndex: 1 },
+  body: { flex: 1 },
+  banner: { marginBottom: CARD_GAP },
+});

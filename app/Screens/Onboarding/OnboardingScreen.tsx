@@ -8,7 +8,7 @@ import { Pager } from '@Components/Pager';
 import { Screen, useScrollPadding } from '@Components/Screen';
 import { GUTTER } from '@Constants/metrics';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
-import { SampleBanner } from '@Modules/SampleBanner';
+import { DemoBanner } from '@Modules/DemoBanner';
 import { changePreferences } from '@Services/Saved/preferences';
 
 import { StepPage } from './StepPage';
@@ -34,7 +34,7 @@ export function OnboardingScreen() {
   return (
     <Screen>
       <View style={styles.top}>
-        <SampleBanner />
+        <DemoBanner />
         <LinkButton testID="onboarding-skip" title="Skip" onPress={advance} style={styles.skip} />
       </View>
       <View

@@ -5,7 +5,7 @@ import { Label } from '@Components/Label';
 import { GUTTER } from '@Constants/metrics';
 import { tint } from '@Constants/palette';
 import { useTheme } from '@Hooks/useTheme';
-import { PlacesEditor } from '@Screens/Places/PlacesEditor';
+import { PlacesEditor } from '@Modules/Commute/Places/PlacesEditor';
 
 import type { Step } from './steps';
 

@@ -1,58 +1,54 @@
-import { MAX_WATCHED_ASSETS } from '@morning-board/contract';
 import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@Components/ListRow';
+import { MODULE_PAGES } from '@Modules/registry';
 import { goTo } from '@Services/navigator';
-import { categoriesText, newsPreference } from '@Services/Saved/newsPreference';
-import { places } from '@Services/Saved/places';
 import { preferences } from '@Services/Saved/preferences';
-import { watchlist } from '@Services/Saved/watchlist';
 import { openSheet } from '@Services/sheets';
+import type { SettingsPage } from '@Types/boardModule';
 import { timeOfDayText } from '@Utils/time';
 
 import { DeleteConfirmation } from './DeleteConfirmation';
 
-export function SettingsLinks() {
-  const { tempUnit, clock, reminderOn, reminderTime } = preferences.use();
-  const placeLabels = places.use().map(({ label }) => label);
-  const assetCount = watchlist.use().length;
-  const links = [
-    {
-      page: 'Places',
-      title: 'Places',
-      icon: 'location-outline',
-      value: placeLabels.join(', ') || 'Not set',
-    },
-    {
-      page: 'NewsSources',
-      title: 'News sources',
-      icon: 'newspaper-outline',
-      value: categoriesText(newsPreference.use()),
-    },
-    {
-      page: 'Assets',
-      title: 'Assets',
-      icon: 'stats-chart-outline',
-      value: assetCount > 0 ? `${assetCount} of ${MAX_WATCHED_ASSETS}` : 'None',
-    },
-    {
-      page: 'Units',
-      title: 'Units',
-      icon: 'thermometer-outline',
-      value: `°${tempUnit}, ${clock.slice(1)}-hour`,
-    },
-    {
-      page: 'Reminder',
-      title: 'Reminder',
-      icon: 'alarm-outline',
-      value: reminderOn ? timeOfDayText(reminderTime, clock) : 'Off',
-    },
-  ] as const;
+type Link = Omit<SettingsPage, 'Page'>;
 
+const LINKS: Link[] = [
+  ...MODULE_PAGES,
+  {
+    route: 'Units',
+    title: 'Units',
+    icon: 'thermometer-outline',
+    useValue() {
+      const { tempUnit, clock } = preferences.use();
+      return `°${tempUnit}, ${clock.slice(1)}-hour`;
+    },
+  },
+  {
+    route: 'Reminder',
+    title: 'Reminder',
+    icon: 'alarm-outline',
+    useValue() {
+      const { reminderOn, reminderTime, clock } = preferences.use();
+      return reminderOn ? timeOfDayText(reminderTime, clock) : 'Off';
+    },
+  },
+];
+
+const LinkRow = ({ route, title, icon, useValue }: Link) => (
+  <ListRow
+    title={title}
+    icon={icon}
+    value={useValue()}
+    endIcon="chevron-forward"
+    onPress={() => goTo(route)}
+  />
+);
+
+export function SettingsLinks() {
   return (
     <View style={styles.links}>
-      {links.map(({ page, ...row }) => (
-        <ListRow key={page} {...row} endIcon="chevron-forward" onPress={() => goTo(page)} />
+      {LINKS.map((link) => (
+        <LinkRow key={link.route} {...link} />
       ))}
       <ListRow
         testID="settings-delete"

@@ -2,7 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    // The board's rules decide when to load, and a card offers Retry instead of waiting.
+    // The engine's schedule decides when to load, and when to try again.
     queries: { retry: false, networkMode: 'always', refetchOnWindowFocus: false },
   },
 });

@@ -1,7 +1,8 @@
 import { pushDeviceSchema } from '@morning-board/contract';
 import { getCalendars } from 'expo-localization';
 
-import { callBackend, nullIfNotFound, readReply } from '@Services/Backend/client';
+import { callBackend, readReply } from '@Services/Backend/client';
+import { nullIfNotFound } from '@Services/Backend/failure';
 import type { PushService } from '@Types/push';
 import { createQueue } from '@Utils/queue';
 

@@ -1,14 +1,23 @@
 import * as z from 'zod/mini';
 
-import { callBackend, nullIfNotFound } from '@Services/Backend/client';
-import { savedValue, validItems } from '@Services/Storage/savedValue';
+import { callBackend } from '@Services/Backend/client';
+import { nullIfNotFound } from '@Services/Backend/failure';
+import { deviceValue } from '@Services/Storage/store';
+import { lenientList } from '@Utils/schemas';
 
-export const deviceId = savedValue('pushDevice', (stored) => z.string().safeParse(stored).data);
+export const deviceId = deviceValue({
+  key: 'pushDevice',
+  version: 1,
+  schema: z.optional(z.string()),
+});
 
-/** Registrations that the backend has yet to remove: all that outlives Delete data. */
-export const abandonedIds = savedValue<string[] | undefined>('pushRemovals', (stored) =>
-  validItems(z.string(), stored),
-);
+/** Registrations that the backend has yet to remove. */
+export const abandonedIds = deviceValue({
+  key: 'pushRemovals',
+  version: 1,
+  schema: z.optional(lenientList(z.string())),
+  outlivesDeleteData: true,
+});
 
 export const devicePath = (id: string) => `/push/devices/${encodeURIComponent(id)}`;
 

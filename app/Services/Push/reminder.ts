@@ -38,7 +38,7 @@ export async function setReminderTime(reminderTime: string) {
 }
 
 /** Renews the reminder at launch and after travel, and retries an unfinished unregistration. */
-export function tendReminder() {
+export function keepReminderScheduled() {
   if (!deviceAlerts) return undefined;
   const { permission, onTap } = deviceAlerts;
   let scheduledIn: string | undefined;

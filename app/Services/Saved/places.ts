@@ -1,11 +1,11 @@
 import { placeSuggestionSchema } from '@morning-board/contract';
 import * as z from 'zod/mini';
 
-import { savedValue, validItems } from '@Services/Storage/savedValue';
-import { metresBetween, pointText } from '@Utils/geo';
+import { inDemo } from '@Services/Backend/demo';
+import { storedValue } from '@Services/Storage/storedValue';
+import { metresBetween } from '@Utils/geo';
 import { uniqueBy } from '@Utils/lists';
-
-import { clearCommuteSamples } from './commuteSamples';
+import { lenientList } from '@Utils/schemas';
 
 export const MIN_METRES_APART = 200;
 
@@ -16,9 +16,38 @@ const placeSchema = z.extend(placeSuggestionSchema, {
 export type Place = z.infer<typeof placeSchema>;
 export type PlaceKind = Place['kind'];
 
-export const places = savedValue('places', (stored) =>
-  uniqueBy(validItems(placeSchema, stored), ({ kind }) => kind),
-);
+const placesSchema = lenientList(placeSchema, (all) => uniqueBy(all, ({ kind }) => kind));
+
+export const DEMO_PLACES: Place[] = [
+  {
+    kind: 'home',
+    label: 'Home',
+    addressText: 'Sample home, Richmond',
+    latitude: 51.4613,
+    longitude: -0.3037,
+  },
+  {
+    kind: 'destination',
+    label: 'Work',
+    addressText: 'Sample office, London',
+    latitude: 51.5155,
+    longitude: -0.0922,
+  },
+];
+
+const isFromDemo = ({ addressText }: Place) =>
+  DEMO_PLACES.some((demo) => demo.addressText === addressText);
+
+export const places = storedValue({
+  key: 'places',
+  version: 2,
+  format1Key: 'places',
+  schema: placesSchema,
+  initial: [],
+  // Format 1 kept the demo's places among the user's own.
+  migrate: (data) =>
+    placesSchema.safeParse(data).data?.filter((place) => inDemo() || !isFromDemo(place)),
+});
 
 const ofKind = (all: Place[], kind: PlaceKind) => all.find((place) => place.kind === kind);
 const otherThan = (kind: PlaceKind) => places.get().filter((place) => place.kind !== kind);
@@ -30,13 +59,8 @@ export function savePlace(place: Place): 'saved' | 'tooClose' {
   const others = otherThan(place.kind);
   if (others.some((other) => metresBetween(other, place) < MIN_METRES_APART)) return 'tooClose';
 
-  const before = getPlace(place.kind);
-  if (!before || pointText(before) !== pointText(place)) clearCommuteSamples();
   places.set(place.kind === 'home' ? [place, ...others] : [...others, place]);
   return 'saved';
 }
 
-export function removePlace(kind: PlaceKind) {
-  clearCommuteSamples();
-  places.set(otherThan(kind));
-}
+export const removePlace = (kind: PlaceKind) => places.set(otherThan(kind));

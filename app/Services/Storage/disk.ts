@@ -1,30 +1,31 @@
-import { createMMKV } from 'react-native-mmkv';
+import { createMMKV, type MMKV } from 'react-native-mmkv';
 import * as z from 'zod/mini';
 
 const STORE_ID = 'morning-board';
-const FORMAT_VERSION = 1;
 /** More than a memory page on any phone. */
 const FILLER_LENGTH = 65_536;
 
-const entrySchema = z.object({ version: z.literal(FORMAT_VERSION), data: z.unknown() });
+const entrySchema = z.object({ version: z.number(), data: z.optional(z.unknown()) });
+export type Entry = z.infer<typeof entrySchema>;
 
-const store = createMMKV({ id: STORE_ID });
+let opened: MMKV | undefined;
+const file = () => (opened ??= createMMKV({ id: STORE_ID }));
 
 /** Undefined when the entry is missing or damaged. */
-export function readEntry(key: string): unknown {
+export function readEntry(key: string): Entry | undefined {
   try {
-    const text = store.getString(key);
-    return text && entrySchema.parse(JSON.parse(text)).data;
+    const text = file().getString(key);
+    return text ? entrySchema.parse(JSON.parse(text)) : undefined;
   } catch {
     return undefined;
   }
 }
 
 /** False when the device refused the write, as it does when it is full. */
-export function writeEntry(key: string, data: unknown): boolean {
+export function writeEntry(key: string, entry: Entry | undefined): boolean {
   try {
-    if (data === undefined) store.remove(key);
-    else store.set(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+    if (entry) file().set(key, JSON.stringify(entry));
+    else file().remove(key);
     return true;
   } catch {
     return false;
@@ -37,7 +38,7 @@ export function writeEntry(key: string, data: unknown): boolean {
  * https://github.com/margelo/react-native-mmkv/issues/1082
  */
 export function eraseDisk() {
-  store.clearAll();
-  writeEntry('filler', ' '.repeat(FILLER_LENGTH));
-  store.clearAll();
+  file().clearAll();
+  writeEntry('filler', { version: 0, data: ' '.repeat(FILLER_LENGTH) });
+  file().clearAll();
 }

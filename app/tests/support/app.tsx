@@ -9,6 +9,8 @@ import {
 } from '@testing-library/react-native';
 import { DeviceEventEmitter, Dimensions } from 'react-native';
 
+import { App } from '../../App';
+import { startApp } from '../../startApp';
 import './backend';
 import { at, calendarEvent, firstAssets, HOME, MODULE_IDS, WORK } from './data';
 import { networkState } from './nativeModules';
@@ -31,11 +33,11 @@ export async function perform(action) {
 }
 
 let running;
+let stopApp;
 
-/** Draws the first frame from fresh modules, which know only what is on the phone. */
+/** Draws the first frame of an app that knows only what is on the phone. */
 export function drawFirstFrame() {
-  jest.resetModules();
-  const { App } = require('../../App');
+  stopApp = startApp();
   running = render(<App />);
 }
 
@@ -48,6 +50,7 @@ export async function quit() {
   if (!running) return;
   running.unmount();
   running = undefined;
+  stopApp();
   // The libraries stay loaded, and must not be left waiting for a frame.
   await wait();
   const now = Date.now();
@@ -60,8 +63,8 @@ export async function restart() {
   await launch();
 }
 
-export function setWindow(width, fontScale = 1) {
-  const size = { width, height: 844, scale: 3, fontScale };
+export function setWindow(width, fontScale = 1, height = 844) {
+  const size = { width, height, scale: 3, fontScale };
   Dimensions.set({ window: size, screen: size });
 }
 
@@ -75,6 +78,7 @@ export function setUpBoard({ modules = MODULE_IDS, assets = 3, preferences = {} 
     'modules',
     MODULE_IDS.map((id, position) => ({ id, position, enabled: modules.includes(id) })),
   );
+  save('arrangingHint', true);
   save('places', [HOME, WORK]);
   save('assets', firstAssets(assets));
   phone.access.calendar = 'granted';

@@ -47,9 +47,11 @@ export const backend = {
   answers: usualAnswers(),
   /** Added to every reply. */
   headers: {},
+  /** How far the phone's clock is ahead of the server's. */
+  clockBehind: 0,
   requests: [],
   reset() {
-    Object.assign(backend, { answers: usualAnswers(), headers: {}, requests: [] });
+    Object.assign(backend, { answers: usualAnswers(), headers: {}, clockBehind: 0, requests: [] });
   },
   answerAll(answer) {
     Object.keys(backend.answers).forEach((path) => (backend.answers[path] = answer));
@@ -73,6 +75,7 @@ async function respond(request) {
     data: typeof data === 'string' ? data : JSON.stringify(data),
     headers: {
       ...(data && { 'content-type': 'application/json' }),
+      date: new Date(Date.now() - backend.clockBehind).toUTCString(),
       ...backend.headers,
       ...headers,
     },

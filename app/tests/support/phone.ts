@@ -11,7 +11,9 @@ const newPhone = () => ({
   appStateListeners: new Set(),
   backListeners: new Set(),
   reducedMotion: false,
-  locale: { temperatureUnit: 'celsius', uses24hourClock: true },
+  /** Jest lays nothing out, so each view that is measured has this height. 400 brings the tiles. */
+  viewHeight: 400,
+  locale: { languageTag: 'en-GB', temperatureUnit: 'celsius', uses24hourClock: true },
   /** Each is undetermined, granted or denied. The calendar can also be writeOnly. */
   access: { location: 'undetermined', calendar: 'undetermined', notifications: 'undetermined' },
   /** What the user will answer to the system's next prompt. */

@@ -1,7 +1,11 @@
 import { format } from 'node:util';
 
+import { View } from 'react-native';
+
+import { rereadStore } from '@Services/Storage/store';
+
 import { connectReactNative } from './nativeModules';
-import { MORNING, resetPhone, setClock, travelTo } from './phone';
+import { MORNING, phone, resetPhone, setClock, travelTo } from './phone';
 
 jest.mock('react-native-mmkv', () => require('./nativeModules').mmkv);
 jest.mock('expo-location', () => require('./nativeModules').location);
@@ -34,6 +38,7 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
 });
 
 connectReactNative();
+View.prototype.getBoundingClientRect = () => ({ height: phone.viewHeight });
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 travelTo('Europe/London');
 
@@ -41,6 +46,7 @@ const CONSOLE_METHODS = ['debug', 'log', 'info', 'warn', 'error'];
 
 beforeEach(() => {
   resetPhone();
+  rereadStore();
   delete process.env.EXPO_PUBLIC_API_URL;
   travelTo('Europe/London');
   setClock(MORNING);

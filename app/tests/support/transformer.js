@@ -8,7 +8,6 @@ const INPUTS = [__filename, '../../babel.config.js', '../../../package-lock.json
 exports.createTransformer = ({ platform }) => ({
   ...babelJest.createTransformer({
     caller: { name: 'metro', bundler: 'jest', platform },
-    plugins: ['@babel/plugin-transform-dynamic-import'],
   }),
   // Babel's own key covers the worklets plugin's options, which the plugin changes as it runs.
   getCacheKey: createCacheKeyFunction(INPUTS, [platform]),

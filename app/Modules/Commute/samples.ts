@@ -1,0 +1,24 @@
+import * as z from 'zod/mini';
+
+import { storedValue } from '@Services/Storage/storedValue';
+import { lenientList } from '@Utils/schemas';
+
+const commuteSampleSchema = z.object({
+  id: z.string(),
+  direction: z.enum(['toWork', 'toHome']),
+  recordedAt: z.iso.datetime(),
+  durationSec: z.number(),
+  weekday: z.number(),
+  hour: z.number(),
+  liveTraffic: z.boolean(),
+});
+export type CommuteSample = z.infer<typeof commuteSampleSchema>;
+export type Direction = CommuteSample['direction'];
+
+export const commuteSamples = storedValue({
+  key: 'commuteSamples',
+  version: 1,
+  format1Key: { live: 'commuteSamples.live', demo: 'commuteSamples.sample' },
+  schema: lenientList(commuteSampleSchema),
+  initial: [],
+});

@@ -1,0 +1,3 @@
+export { AssetsScreen } from './Assets/AssetsScreen';
+export { AssetSheet } from './AssetSheet';
+export { SwipedPages } from './SwipedPages';

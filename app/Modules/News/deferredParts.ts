@@ -1,0 +1,1 @@
+export { NewsSourcesScreen } from './Sources/NewsSourcesScreen';

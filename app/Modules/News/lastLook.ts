@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import * as z from 'zod/mini';
+
+import { MINUTE } from '@Constants/durations';
+import { usePresence } from '@Services/Device/presence';
+import { storedValue } from '@Services/Storage/storedValue';
+
+/** After a shorter break it is still the same look. */
+const BREAK = 10 * MINUTE;
+
+const look = storedValue({
+  key: 'newsLook',
+  version: 1,
+  schema: z.optional(
+    z.object({
+      /** When the card was last in front, and when the headlines on it had been loaded. */
+      at: z.number(),
+      loadedAt: z.number(),
+      /** `loadedAt` of the look before. */
+      before: z.optional(z.number()),
+    }),
+  ),
+  replaceable: true,
+});
+
+const lastLookAt = (latest: ReturnType<typeof look.get>, now: number) =>
+  latest && Math.abs(now - latest.at) > BREAK ? latest.loadedAt : latest?.before;
+
+/** What was published later is new. Undefined on the first look. */
+export const useLastLook = (now: number) => lastLookAt(look.use(), now);
+
+export function useRecordLook(loadedAt: number | undefined, now: number) {
+  const inFront = usePresence(({ foreground, boardShown }) => foreground && boardShown);
+  const at = now - (now % MINUTE);
+  useEffect(() => {
+    if (inFront && loadedAt) look.set({ at, loadedAt, before: lastLookAt(look.get(), at) });
+  }, [inFront, loadedAt, at]);
+}

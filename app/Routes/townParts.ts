@@ -1,0 +1,3 @@
+// All that needs the table of towns.
+export { MapPreview } from '@Components/MapPreview/MapPreview';
+export { describePoint, townNear } from '@Services/towns';

@@ -1,0 +1,44 @@
+// What the header and the footer say of the cards together.
+import type { SourceStates } from '@Services/Engine/engine';
+import type { BoardModule } from '@Types/boardModule';
+import { uniqueBy } from '@Utils/lists';
+
+const MOST_NAMED = 2;
+
+const loadedSources = (modules: BoardModule[], states: SourceStates) =>
+  modules
+    .flatMap(({ sources }) => sources)
+    .flatMap((source) => {
+      const state = states[source.name];
+      return state && 'payload' in state ? { ...state, remote: source.remote } : [];
+    });
+
+/** Reading the device always works, so it counts only when no module needs the network. */
+export function lastRefreshedAt(modules: BoardModule[], states: SourceStates) {
+  const needsNetwork = modules.some(({ sources }) => sources.some(({ remote }) => remote));
+  const times = loadedSources(modules, states)
+    .filter(({ remote }) => remote || !needsNetwork)
+    .map(({ updatedAt }) => updatedAt);
+  return times.length > 0 ? Math.max(...times) : undefined;
+}
+
+/** Names the cards whose last load failed, for which the header's time does not hold. */
+export function behindText(modules: BoardModule[], states: SourceStates) {
+  const isBehind = ({ sources }: BoardModule) =>
+    sources.slice(-1).some(({ name }) => {
+      const state = states[name];
+      return state && 'retry' in state && state.retry;
+    });
+  const titles = modules.filter(isBehind).map(({ title }) => title);
+  if (titles.length === 0) return undefined;
+  if (titles.length > MOST_NAMED) return `${titles.length} cards are behind`;
+  return `${titles.join(' and ')} ${titles.length > 1 ? 'are' : 'is'} behind`;
+}
+
+export const creditsOf = (modules: BoardModule[], states: SourceStates) =>
+  uniqueBy(
+    loadedSources(modules, states).flatMap(
+      ({ remote, payload }) => remote?.creditOf?.(payload) ?? [],
+    ),
+    ({ text }) => text,
+  );

@@ -1,2 +1,0 @@
-// A phone has all of its code in one bundle.
-export const loadSharedCode = async () => undefined;
