@@ -104,11 +104,11 @@ test('an unreadable event costs only itself, and does not pass for a free day', 
 
 test("an event has its calendar's colour", async () => {
   await openCalendar([calendarEvent('Dentist', at('13:00'))]);
-  expect(
-    JSON.stringify(screen.toJSON(), (key, value) =>
-      /^(refreshControl|List\w+Component|data)$/.test(key) ? undefined : value,
-    ),
-  ).toContain('#30A9FF');
+  const styles = screen
+    .getByTestId('card-calendar')
+    .findAll(({ type }) => type === 'View')
+    .map(({ props }) => props.style);
+  expect(JSON.stringify(styles)).toContain('#30A9FF');
 });
 
 test('an empty day says so, and a new event shows on the next load', async () => {

@@ -27,6 +27,7 @@ test('its board opens offline, as it was left', async () => {
 });
 
 test('its settings, samples and reminder are all found', async () => {
+  setClock('2026-03-10T07:20');
   await launch();
   expect(callsTo('/news')[0].params).toEqual({
     categories: 'technology,world',

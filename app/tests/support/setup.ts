@@ -1,3 +1,6 @@
+// First, because loading it starts the fake timers afresh and drops those that are pending.
+import '@testing-library/react-native';
+
 import { format } from 'node:util';
 
 import { View } from 'react-native';
