@@ -6,8 +6,10 @@ export const MAX_WATCHED_ASSETS = 10;
 
 /** What trades while an asset's own market is closed. Its change is since that close. */
 const outOfHoursSchema = z.object({
-  /** "Futures", "Nasdaq 100 futures", "Pre-market", "After hours". */
+  /** "Futures", "Pre-market" or "After hours". */
   name: z.string(),
+  /** The index that the futures follow, where that is another one: "Nasdaq 100". */
+  of: z.optional(z.string()),
   price: z.number(),
   change: z.number(),
   changePct: z.number(),

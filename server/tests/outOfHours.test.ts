@@ -58,7 +58,7 @@ for (const [name, now, index, futures, expected] of [
 test("the Nasdaq Composite borrows the Nasdaq 100's futures, and says so", async (t) => {
   const charts = { NASDAQ: closedAt('13T16:00', 14), NDXFUT: future('14T02:50') };
   const { quote } = await startMarket(t, at('14T03:00'), charts);
-  assert.equal((await quote('NASDAQ')).outOfHours.name, 'Nasdaq 100 futures');
+  assert.equal((await quote('NASDAQ')).outOfHours.of, 'Nasdaq 100');
 });
 
 for (const [now, lastTrade, expected] of [

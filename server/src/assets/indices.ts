@@ -49,11 +49,11 @@ export const INDICES = [
   ['NZX50', 'NZX 50', 'New Zealand', 'wellington'],
 ] as const;
 
-/** The future that trades while an index is closed, and what the board calls it. */
-export const INDEX_FUTURES: Record<string, [symbol: string, name: string]> = {
-  SPX: ['SPXFUT', 'Futures'],
-  DOW: ['DOWFUT', 'Futures'],
-  NDX: ['NDXFUT', 'Futures'],
-  NASDAQ: ['NDXFUT', 'Nasdaq 100 futures'],
-  RUSSELL2000: ['RUSSELLFUT', 'Futures'],
+/** The future that trades while an index is closed, and the index it follows if that is another. */
+export const INDEX_FUTURES: Record<string, [symbol: string, follows?: string]> = {
+  SPX: ['SPXFUT'],
+  DOW: ['DOWFUT'],
+  NDX: ['NDXFUT'],
+  NASDAQ: ['NDXFUT', 'Nasdaq 100'],
+  RUSSELL2000: ['RUSSELLFUT'],
 };

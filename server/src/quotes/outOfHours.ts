@@ -9,10 +9,11 @@ import { dayAt, type Chart, type PricePoint } from './provider';
 import { baselineOf } from './quote';
 import { changeFrom, isNear } from './series';
 
-/** An index's future, under the name that its line on the board has. */
 export function futureOf({ symbol: index }: Listing): Listing | undefined {
-  const [symbol, displayName = ''] = INDEX_FUTURES[index] ?? [];
-  return symbol ? { symbol, displayName, kind: 'commodity', aliases: [] } : undefined;
+  const [symbol, detail] = INDEX_FUTURES[index] ?? [];
+  return symbol
+    ? { symbol, displayName: 'Futures', detail, kind: 'commodity', aliases: [] }
+    : undefined;
 }
 
 /** Only American exchanges report trades outside their session, and their tickers have no suffix. */
@@ -42,7 +43,7 @@ export function futuresLine(index: Chart, asset: Listing, future: Chart, now: nu
       ? future.points.findLast(({ time }) => time < bell)?.price
       : baselineOf(future, asset);
   return isMoving && base && future.last.time > bell
-    ? line(asset.displayName, base, future.last)
+    ? { ...line(asset.displayName, base, future.last), of: asset.detail }
     : undefined;
 }
 
