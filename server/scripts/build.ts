@@ -2,6 +2,8 @@ import { build } from 'esbuild';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
+import { bundleFeedWorker } from './feedWorkerCode';
+
 const fromRoot = (path: string) => fileURLToPath(new URL(`../../${path}`, import.meta.url));
 
 await build({
@@ -11,7 +13,10 @@ await build({
   platform: 'node',
   target: 'node20',
   format: 'esm',
-  define: { BUNDLED_ENV_EXAMPLE: JSON.stringify(readFileSync(fromRoot('.env.example'), 'utf8')) },
+  define: {
+    BUNDLED_ENV_EXAMPLE: JSON.stringify(readFileSync(fromRoot('.env.example'), 'utf8')),
+    BUNDLED_FEED_WORKER: JSON.stringify(await bundleFeedWorker()),
+  },
   // Names stay, so that a logged stack can be read.
   minifyWhitespace: true,
   minifySyntax: true,

@@ -12,6 +12,10 @@ function* spaces() {
 export const FAULTS = {
   hang: () => undefined,
   reset: (response) => response.socket?.resetAndDestroy(),
+  upgrade: (response) =>
+    response.socket?.write(
+      'HTTP/1.1 101 Switching Protocols\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n\r\n',
+    ),
   429: (response) => sendDemoReply(response, { status: 429, body: 'Too Many Requests' }),
   500: (response) => sendDemoReply(response, { status: 500, body: 'Internal Server Error' }),
   html: (response) =>

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 import { buildApp } from '../src/app';
+import { chooseProviders } from '../src/providers';
 import { readSettings } from '../src/startup/settings';
 import { startProviders } from '../support/providers';
 import { startServer } from '../support/server';
@@ -12,13 +13,19 @@ export const SEEDED = { seed: 20270106, numRuns: 200 };
 export const unix = (iso) => Date.parse(iso) / 1000;
 
 /** The server in this process, in front of demo providers. `log` collects what it warns of. */
-export async function startBoard(t, { environment = {}, webRoot = '/nowhere', ...options } = {}) {
+export async function startBoard(
+  t,
+  { environment = {}, webRoot = '/nowhere', requestTimeout, ...options } = {},
+) {
   const providers = await startProviders(options);
   t.after(providers.close);
   const log = [];
   t.mock.method(console, 'error', (line) => log.push(line));
   const settings = readSettings({ ...providers.environment, ...environment });
-  const app = await buildApp(settings, { webRoot });
+  const app = await buildApp(settings, await chooseProviders(settings), {
+    webRoot,
+    requestTimeout,
+  });
   t.after(() => app.close());
 
   async function send(method, url, more = {}) {
@@ -26,7 +33,7 @@ export async function startBoard(t, { environment = {}, webRoot = '/nowhere', ..
     const isJson = headers['content-type']?.includes('json') && !headers['content-encoding'];
     return { status: statusCode, headers, raw: rawPayload, body: isJson ? JSON.parse(body) : body };
   }
-  return { providers, log, send, get: (url, headers) => send('GET', url, { headers }) };
+  return { app, providers, log, send, get: (url, headers) => send('GET', url, { headers }) };
 }
 
 /** The real command in its own process, stopped with the test. */

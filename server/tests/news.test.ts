@@ -3,11 +3,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 
-import { mayRedirect } from '../src/upstream/client';
+import { mayRedirect } from '../src/upstream/transport';
 import { HOUR, MINUTE } from '../src/util/time';
 import { generateFeeds } from '../support/feeds';
 import { item, rss } from './feeds';
-import { fakeClock, startBoard } from './harness';
+import { fakeClock, folderWith, startBoard } from './harness';
 
 const WORLD = '/news?categories=world';
 const titles = ({ body }) => body.map(({ title }) => title);
@@ -148,11 +148,22 @@ test('a reply says when a feed failed with nothing to stand in for it', async (t
   assert.deepEqual(await read(), [undefined, ['feed-0', 'feed-1']]);
 });
 
-test('a feed with no items is an empty list, not an error', async (t) => {
-  const { providers, get } = await withFeeds(t, 1);
-  providers.set('news', { body: rss() });
-  assert.deepEqual((await get(WORLD)).body, []);
-});
+for (const [what, body] of Object.entries({
+  'no items': rss(),
+  'no readable date': rss(item({ date: '6 Jul 2026 08:00 XYZT' })),
+  'no bytes': '',
+})) {
+  test(`a feed with ${what} has failed, and its last headlines stay`, async (t) => {
+    const clock = fakeClock(t);
+    const { providers, get } = await withFeeds(t, 2);
+    const good = await get('/news?sources=feed-0');
+    providers.set('news', { body });
+    clock.advance(10 * MINUTE);
+    const kept = await get('/news?sources=feed-0');
+    assert.deepEqual([titles(kept), kept.body[0].stale], [titles(good), true]);
+    assert.equal((await get('/news?sources=feed-1')).status, 502);
+  });
+}
 
 test('a feed that moved is followed, but not for ever', async (t) => {
   const { providers, get } = await withFeeds(t, 3);
@@ -161,6 +172,30 @@ test('a feed that moved is followed, but not for ever', async (t) => {
   providers.set('news:feed-2', movedTo('feed-2'));
   assert.equal((await get('/news?sources=feed-0')).body.length, 10);
   assert.equal((await get('/news?sources=feed-2')).status, 502);
+});
+
+test('a feed that redirects through a cookie check loads', async (t) => {
+  const { providers, get } = await withFeeds(t, 2);
+  const redirect = (location, more) => ({ status: 302, headers: { location, ...more }, body: '' });
+  providers.set('news:feed-0', ({ headers }) =>
+    headers.cookie === 'seen=1' ? { body: rss(item()) } : redirect('/feeds/check'),
+  );
+  const cookies = ['seen=1; Path=/; HttpOnly', 'other=1; Domain=elsewhere.example'];
+  providers.set('news:check', redirect('/feeds/feed-0', { 'set-cookie': cookies }));
+  assert.deepEqual(titles(await get('/news?sources=feed-0')), ['A story']);
+  await get('/news?sources=feed-1');
+  assert.equal(providers.lastCall('news:feed-1').headers.cookie, undefined);
+});
+
+test("a password in a feed's address is sent as its authorization", async (t) => {
+  const { providers } = await withFeeds(t, 1);
+  const url = `${providers.origin.replace('//', '//me:p%40ss@')}/feeds/feed-0`;
+  const list = JSON.stringify([{ id: 'own', name: 'Own', category: 'world', url }]);
+  const NEWS_SOURCES_FILE = `${folderWith(t, { list })}/list`;
+  const { get } = await startBoard(t, { environment: { NEWS_SOURCES_FILE } });
+  const { body } = await get(WORLD);
+  assert.equal(body.length, 10);
+  assert.equal(providers.lastCall('news').headers.authorization, `Basic ${btoa('me:p@ss')}`);
 });
 
 test('a redirect may not drop TLS or lead to this machine', () => {

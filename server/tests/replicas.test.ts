@@ -1,3 +1,4 @@
+import { Redis } from 'ioredis';
 import assert from 'node:assert/strict';
 import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
@@ -61,6 +62,13 @@ test('two replicas', needsRedis, async (t) => {
     assert.equal(providers.calls(), 10);
   });
 
+  await t.test('share weather, headlines and searches whole', async () => {
+    for (const path of ['/weather?lat=51&lon=0', '/news?sources=deep-orbit', '/assets?q=apple']) {
+      const [first, calls] = [await a.get(path), providers.calls()];
+      assert.deepEqual([(await b.get(path)).body, providers.calls()], [first.body, calls]);
+    }
+  });
+
   await t.test('share reminder records', async () => {
     const device = `/push/devices/${(await a.send('POST', '/push/devices')).body.id}`;
     assert.equal((await b.send('PUT', `${device}/schedule`, SEVEN)).status, 204);
@@ -76,6 +84,33 @@ test('two replicas', needsRedis, async (t) => {
     assert.deepEqual((await b.get('/quotes?symbols=CORN')).body, [{ ...good, stale: true }]);
     providers.restore();
   });
+
+  const operator = new Redis(port, '127.0.0.1');
+
+  await t.test('believe nothing of the wrong shape in Redis', async () => {
+    const now = Date.now() + 600_000;
+    const current = { checkedAt: now, dueAt: now + 600_000 };
+    const stored = [
+      { ...current, good: { value: { currentTemp: 'warm' }, fetchedAt: now } },
+      { ...current, failure: { status: 200, message: 'Fine', inARow: 1 } },
+      current,
+      null,
+    ].map((reading) => JSON.stringify(reading));
+    for (const [lon, json] of [...stored, '{'].entries()) {
+      await operator.set(`morning-board:1:reading:weather:-5,${lon}`, json);
+      const { body } = await a.get(`/weather?lat=-5&lon=${lon}`);
+      assert.equal(typeof body.currentTemp, 'number', json);
+    }
+    assert.match(a.output(), /Redis held a cached value of the wrong shape/);
+  });
+
+  await t.test('keep serving with Redis full, and say so', async () => {
+    await operator.config('SET', 'maxmemory', '1');
+    await bothServe('SUGAR');
+    assert.equal((await a.send('POST', '/push/devices')).status, 503);
+    assert.match(a.output(), /Redis is full/);
+  });
+  operator.disconnect();
 
   await t.test('keep serving while Redis is frozen', async () => {
     redis.kill('SIGSTOP');

@@ -1,8 +1,11 @@
 import { LRUCache } from 'lru-cache';
 import type { $ZodType } from 'zod/v4/core';
 
+import { currentWaiters, onBehalfOf, type Waiters } from '../upstream/callers';
+import { REQUEST_MS } from '../upstream/client';
+import { MAX_OWN_BACK_OFF_MS } from '../upstream/pause';
 import { warnOfBug } from '../util/log';
-import { Problem } from '../util/problem';
+import { NotAsked, Problem } from '../util/problem';
 import { MINUTE, SECOND } from '../util/time';
 import { isCurrent, type Reading } from './reading';
 import type { SharedReadings } from './sharedReadings';
@@ -10,13 +13,12 @@ import type { SharedReadings } from './sharedReadings';
 const MAX_ENTRIES = 10_000;
 const MAX_JSON_CHARACTERS = 8_000_000;
 const FIRST_RETRY_MS = SECOND;
-const MAX_RETRY_MS = 30 * SECOND;
 
 /** Something that is the same for every user, and how to get it. */
 export interface Resource<Value> {
   key: string;
   /** Checks a value that comes from Redis, and drops the fields that it does not name. */
-  schema?: $ZodType<Value>;
+  schema: $ZodType<Value>;
   /** How long the last good value may stand in for a provider that fails. */
   keepMs: number;
   load(lastGood: Value | undefined): Promise<{ value: Value; freshMs: number }>;
@@ -29,7 +31,7 @@ export class Cache {
     ttl: MINUTE,
     ttlAutopurge: true,
   });
-  readonly #refreshes = new Map<string, Promise<Reading<unknown>>>();
+  readonly #refreshes = new Map<string, { done: Promise<Reading<unknown>>; waiters: Waiters }>();
 
   constructor(private readonly shared?: SharedReadings) {}
 
@@ -38,11 +40,16 @@ export class Cache {
     const known = this.#known(resource);
     if (known && isCurrent(known)) return known;
 
-    const refresh =
-      this.#refreshes.get(resource.key) ??
-      this.#refresh(resource, known).finally(() => this.#refreshes.delete(resource.key));
-    this.#refreshes.set(resource.key, refresh);
-    return refresh as Promise<Reading<Value>>;
+    const underWay = this.#refreshes.get(resource.key);
+    const waiters = underWay?.waiters ?? [];
+    waiters.push(currentWaiters());
+    if (underWay) return underWay.done as Promise<Reading<Value>>;
+
+    const done = onBehalfOf(waiters, () => this.#refresh(resource, known)).finally(() =>
+      this.#refreshes.delete(resource.key),
+    );
+    this.#refreshes.set(resource.key, { done, waiters });
+    return done;
   }
 
   /**
@@ -55,7 +62,9 @@ export class Cache {
 
     const arrived: Reading<Value>[] = [];
     let grace: NodeJS.Timeout | undefined;
+    let deadline: NodeJS.Timeout | undefined;
     await new Promise((resolve) => {
+      deadline = setTimeout(resolve, REQUEST_MS);
       const arrivals = reads.map(async (read, index) => {
         const reading = (arrived[index] = await read);
         if (!reading.failure) grace ??= setTimeout(resolve, graceMs);
@@ -63,6 +72,7 @@ export class Cache {
       void Promise.all(arrivals).then(resolve);
     });
     clearTimeout(grace);
+    clearTimeout(deadline);
     return resources.map(
       (resource, index) =>
         arrived[index] ?? { checkedAt: 0, dueAt: 0, ...this.#known(resource), late: true },
@@ -77,6 +87,7 @@ export class Cache {
     const reading = await (this.shared
       ? this.shared.read(resource, known, (previous) => ask(resource, previous))
       : ask(resource, known));
+    if (reading.notAsked) return reading;
     const json = JSON.stringify(reading);
     // The copy frees its strings from the provider's whole reply, which V8 would otherwise keep.
     const copy = JSON.parse(json) as Reading<Value>;
@@ -97,15 +108,15 @@ async function ask<Value>(
     return { good: { value, fetchedAt: now }, checkedAt: now, dueAt: now + freshMs };
   } catch (error) {
     if (!(error instanceof Problem)) warnOfBug('Reading a provider', error);
-    const { status, message } =
-      error instanceof Problem ? error : { status: 502, message: 'The reply was unreadable.' };
+    const { status, message, retryAfterMs } =
+      error instanceof Problem ? error : new Problem(502, 'The reply was unreadable.');
     const earlier = previous?.failure?.inARow ?? 0;
     const now = Date.now();
-    return {
-      good: lastGood,
-      failure: { status, message, inARow: earlier + 1 },
-      checkedAt: now,
-      dueAt: now + Math.min(FIRST_RETRY_MS * 2 ** earlier, MAX_RETRY_MS),
-    };
+    const retryAt = retryAfterMs === undefined ? undefined : now + retryAfterMs;
+    const failure = { status, message, inARow: earlier + 1, retryAt };
+    const failed = { good: lastGood, failure, checkedAt: now };
+    return error instanceof NotAsked
+      ? { ...failed, dueAt: now, notAsked: true }
+      : { ...failed, dueAt: now + Math.min(FIRST_RETRY_MS * 2 ** earlier, MAX_OWN_BACK_OFF_MS) };
   }
 }

@@ -1,4 +1,4 @@
-import { warn } from '../util/log';
+import { warn, warnSeldom } from '../util/log';
 
 const TIMEOUT_MS = 500;
 
@@ -27,4 +27,10 @@ export async function connectRedis(url: string) {
   });
   await redis.connect().catch(() => undefined);
   return redis;
+}
+
+/** A full Redis stays connected and refuses every write, so nothing else would tell of it. */
+export function noteRedisError(error: Error): undefined {
+  if (!error.message.startsWith('OOM')) return;
+  warnSeldom('Redis is full, so replicas share nothing new. Raise its maxmemory.');
 }

@@ -3,8 +3,9 @@ import { STATUS_CODES } from 'node:http';
 
 import { warnOfBug } from '../util/log';
 import { Problem } from '../util/problem';
+import { SECOND } from '../util/time';
 
-function describe(error: FastifyError): { status: number; message: string } {
+function describe(error: FastifyError): Pick<Problem, 'status' | 'message' | 'retryAfterMs'> {
   if (error instanceof Problem) return error;
   const [invalid] = error.validation ?? [];
   if (invalid) {
@@ -17,7 +18,10 @@ function describe(error: FastifyError): { status: number; message: string } {
 }
 
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const { status, message } = describe(error);
+  const { status, message, retryAfterMs } = describe(error);
+  if (retryAfterMs !== undefined) {
+    reply.header('retry-after', Math.max(1, Math.ceil(retryAfterMs / SECOND)));
+  }
   if (status === 500) warnOfBug(`${request.method} ${request.routeOptions.url}`, error);
   void reply.code(status).header('cache-control', 'no-store').send({ message });
 }

@@ -1,14 +1,19 @@
-import type { onRequestHookHandler } from 'fastify';
 import type { Redis } from 'ioredis';
 import { RateLimiterMemory, RateLimiterRedis, RateLimiterRes } from 'rate-limiter-flexible';
 
-import { clientNetwork } from '../util/addresses';
+import { Problem } from '../util/problem';
 import { SECOND } from '../util/time';
 
-const WINDOW_SEC = 60;
+interface Limit {
+  name: string;
+  count: number;
+  perMs: number;
+  refusal: string;
+}
 
-export function rateLimit(perMinute: number, redis: Redis | undefined): onRequestHookHandler {
-  const limit = { points: perMinute, duration: WINDOW_SEC, keyPrefix: 'requests' };
+/** Counts a client's turn, and rejects with a 429 past the limit. Replicas count together. */
+export function rateLimit({ name, count, perMs, refusal }: Limit, redis: Redis | undefined) {
+  const limit = { points: count, duration: perMs / SECOND, keyPrefix: name };
   const local = new RateLimiterMemory(limit);
   const limiter = redis
     ? new RateLimiterRedis({
@@ -19,16 +24,9 @@ export function rateLimit(perMinute: number, redis: Redis | undefined): onReques
       })
     : local;
 
-  return (request, reply, done) => {
-    limiter.consume(clientNetwork(request.ip ?? '')).then(
-      () => done(),
-      (refusal: RateLimiterRes | Error) => {
-        if (!(refusal instanceof RateLimiterRes)) return done(refusal);
-        void reply
-          .code(429)
-          .header('retry-after', Math.min(Math.ceil(refusal.msBeforeNext / SECOND), WINDOW_SEC))
-          .send({ message: `More than ${perMinute} requests in a minute. Try again shortly.` });
-      },
-    );
-  };
+  return (client: string) =>
+    limiter.consume(client).catch((outcome: unknown) => {
+      if (!(outcome instanceof RateLimiterRes)) throw outcome;
+      throw new Problem(429, refusal, { retryAfterMs: Math.min(outcome.msBeforeNext, perMs) });
+    });
 }

@@ -1,81 +1,73 @@
-import type { Headline } from '@morning-board/contract';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { headlinesSchema } from '@morning-board/contract';
+import * as z from 'zod';
 
 import type { Resource } from '../cache/cache';
-import { Upstream, type UpstreamReply } from '../upstream/client';
+import type { Upstream } from '../upstream/client';
+import type { Reply } from '../upstream/transport';
 import { shortHash } from '../util/text';
-import { DAY, HOUR, MINUTE, SECOND, toIso } from '../util/time';
-import { readFeed, type FeedItem } from './parseFeed';
+import { DAY, MINUTE, toIso } from '../util/time';
+import type { FeedParsers } from './parsers';
 import type { FeedSource } from './sources';
 
-const HEADLINES_PER_SOURCE = 10;
 const FRESH_MS = 5 * MINUTE;
-/** Publishers' clocks run a little fast; a date further ahead would pin its story to the top. */
-const MAX_LEAD_MS = HOUR;
 const ACCEPT =
   'application/rss+xml, application/atom+xml, application/feed+json, application/xml, */*;q=0.5';
 
-interface Feed {
-  headlines: Headline[];
+const feedSchema = z.object({
+  headlines: headlinesSchema,
   /** The headers that ask the publisher for this feed only if it has changed. */
-  conditions: Record<string, string>;
-}
+  conditions: z.partialRecord(z.enum(['if-none-match', 'if-modified-since']), z.string()),
+});
+type Feed = z.output<typeof feedSchema>;
 
-function newest(items: FeedItem[], { id, name, category }: FeedSource) {
-  const byUrl = new Map<string, Headline>();
-  for (const { title, url, time } of items.toSorted((a, b) => b.time - a.time)) {
-    if (byUrl.size === HEADLINES_PER_SOURCE) break;
-    if (byUrl.has(url)) continue;
-    const publishedAt = toIso(time);
-    byUrl.set(url, {
-      id: shortHash(id + url),
-      title,
-      sourceId: id,
-      sourceName: name,
-      category,
-      url,
-      publishedAt,
-    });
-  }
-  return [...byUrl.values()];
-}
-
-function conditionsFrom({ etag, 'last-modified': modified }: UpstreamReply['headers']) {
+function conditionsFrom(headers: Reply['headers']) {
+  const [etag, modified] = [headers.get('etag'), headers.get('last-modified')];
   return {
     ...(etag && { 'if-none-match': etag }),
     ...(modified && { 'if-modified-since': modified }),
   };
 }
 
-export function feedResource(source: FeedSource, userAgent: string): Resource<Feed> {
-  const rate = { calls: 1, perMs: SECOND };
-  const upstream = new Upstream({ name: `The feed ${source.id}`, rate, userAgent });
-
-  function toFeed({ status, headers, url, body }: UpstreamReply): Feed {
+export function feedResource(
+  source: FeedSource,
+  upstream: Upstream,
+  parsers: FeedParsers,
+): Resource<Feed> {
+  async function toFeed({ status, headers, url, body }: Reply): Promise<Feed> {
     if (status >= 300) throw upstream.refusal(status);
-    let items;
-    try {
-      items = readFeed(body, url, headers['content-type']);
-    } catch {
-      throw upstream.failure('is not a readable feed');
+    const digest = await parsers.digest(body, url, headers.get('content-type') ?? '').catch(() => {
+      throw upstream.failure('takes too much time or memory to read');
+    });
+    if (!digest) throw upstream.failure('is not a readable feed');
+    // Publishers serve an empty feed while they rebuild it, and the last headlines are better.
+    if (!digest.newest.length) {
+      throw upstream.failure(
+        digest.holdsBack ? 'has only future items' : 'has no item with a title, link and date',
+      );
     }
-    const due = items.filter(({ time }) => time <= Date.now() + MAX_LEAD_MS);
     return {
-      headlines: newest(due, source),
+      headlines: digest.newest.map(({ title, url, time }) => ({
+        id: shortHash(source.id + url),
+        title,
+        sourceId: source.id,
+        sourceName: source.name,
+        category: source.category,
+        url,
+        publishedAt: toIso(time),
+      })),
       // An item held back will fall due without the feed changing, so "not modified" won't do.
-      conditions: due.length === items.length ? conditionsFrom(headers) : {},
+      conditions: digest.holdsBack ? {} : conditionsFrom(headers),
     };
   }
 
   return {
     key: `feed:${source.id}:${shortHash(JSON.stringify(source))}`,
+    schema: feedSchema,
     keepMs: DAY,
     async load(lastGood) {
       const headers = { accept: ACCEPT, ...lastGood?.conditions };
       const reply = await upstream.request(new URL(source.url), { headers });
-      // Parsing is the server's longest task, so replies that arrived with this one go first.
-      await nextTurn();
-      const value = reply.status === 304 && lastGood ? lastGood : toFeed(reply);
+      const value = reply.status === 304 && lastGood ? lastGood : await toFeed(reply);
       return { value, freshMs: FRESH_MS };
     },
   };

@@ -8,20 +8,14 @@ import { newsQuery } from '@morning-board/contract/requests';
 
 import { freshnessOf } from '../cache/reading';
 import { problems, type Api, type Shared } from '../http/api';
-import type { Settings } from '../startup/settings';
+import type { Providers } from '../providers';
 import { Problem } from '../util/problem';
-import { feedResource } from './feed';
 import { selectSources } from './sources';
 
 /** How long the other feeds get once the first has answered. */
 const GRACE_MS = 500;
 
-export function newsRoutes(api: Api, settings: Settings, { cache, bodies }: Shared) {
-  const catalogue = settings.newsSources.map((source) => ({
-    ...source,
-    feed: feedResource(source, settings.USER_AGENT),
-  }));
-
+export function newsRoutes(api: Api, catalogue: Providers['news'], { cache, bodies }: Shared) {
   const schema = {
     summary: "Each source's newest ten headlines, newest first",
     querystring: newsQuery,
@@ -31,7 +25,7 @@ export function newsRoutes(api: Api, settings: Settings, { cache, bodies }: Shar
     const feeds = selectSources(catalogue, query).map(({ feed }) => feed);
     const readings = await cache.readAll(feeds, GRACE_MS);
     if (readings.length && !readings.some(({ good }) => good)) {
-      const timedOut = readings.every(({ failure }) => failure?.status === 504);
+      const timedOut = readings.every(({ failure, late }) => late ?? failure?.status === 504);
       throw new Problem(timedOut ? 504 : 502, 'None of the news sources could be read.');
     }
     if (readings.some(({ late }) => late)) reply.header(PARTIAL_HEADER, '1');

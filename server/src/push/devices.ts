@@ -2,6 +2,7 @@ import type { Schedule } from '@morning-board/contract/requests';
 import type { Redis } from 'ioredis';
 import { LRUCache } from 'lru-cache';
 
+import { noteRedisError } from '../cache/redis';
 import { Problem } from '../util/problem';
 import { DAY } from '../util/time';
 
@@ -33,7 +34,8 @@ export function devicesInMemory(): Devices {
 export function devicesInRedis(redis: Redis): Devices {
   const key = (id: string) => `device:${id}`;
   // A deletion that did not happen must not look done: the app retries after a failure.
-  const away = () => {
+  const away = (error: Error) => {
+    noteRedisError(error);
     throw new Problem(503, 'Reminder records cannot be reached. Try again later.');
   };
   return {

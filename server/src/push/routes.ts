@@ -1,19 +1,32 @@
 import { pushDeviceSchema } from '@morning-board/contract';
 import { deviceParams, scheduleBody } from '@morning-board/contract/requests';
+import type { Redis } from 'ioredis';
 import { randomBytes } from 'node:crypto';
 import * as z from 'zod';
 
+import { clientOf } from '../http/admission';
 import { problems, type Api } from '../http/api';
+import { rateLimit } from '../http/rateLimit';
 import { Problem } from '../util/problem';
-import type { Devices } from './devices';
+import { HOUR } from '../util/time';
+import { devicesInMemory, devicesInRedis } from './devices';
 
-export function pushRoutes(api: Api, devices: Devices) {
+/** At this rate, one client's records expire before they can fill the store. */
+const NEW_DEVICES_PER_HOUR = 30;
+
+export function pushRoutes(api: Api, requestsPerMinute: number, redis: Redis | undefined) {
+  const devices = redis ? devicesInRedis(redis) : devicesInMemory();
+  // An operator who raises the request limit has many people behind one address.
+  const count = Math.floor(NEW_DEVICES_PER_HOUR * Math.max(1, requestsPerMinute / 600));
+  const refusal = `More than ${count} new devices in an hour. Try again later.`;
+  const countRegistration = rateLimit({ name: 'devices', count, perMs: HOUR, refusal }, redis);
   const onDevice = { params: deviceParams, response: { 204: z.undefined(), ...problems } };
 
   api.post(
     '/push/devices',
     { schema: { summary: 'Register a device', response: { 201: pushDeviceSchema, ...problems } } },
-    async (_request, reply) => {
+    async (request, reply) => {
+      await countRegistration(clientOf(request));
       const id = randomBytes(16).toString('base64url');
       await devices.add(id);
       return reply.code(201).send({ id });

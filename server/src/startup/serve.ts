@@ -2,14 +2,16 @@ import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';
 
 import { buildApp } from '../app';
+import { chooseProviders } from '../providers';
+import { REQUEST_MS } from '../upstream/client';
 import { SECOND } from '../util/time';
 import { WEB_ROOT } from './files';
 import { readSettings, StartError, type Environment } from './settings';
 import { summary } from './summary';
-import { keepHeapSmall, warmUp } from './tuning';
+import { keepHeapSmall, loadZones } from './tuning';
 
-/** Longer than any provider call, and shorter than the 10 s after which Docker kills. */
-const DRAIN_MS = 8 * SECOND;
+/** Longer than any request, and shorter than the 10 s after which Docker kills. */
+const DRAIN_MS = REQUEST_MS + SECOND / 2;
 const DRAIN_CHECK_MS = 50;
 
 /** Stops listening, finishes the requests under way and exits. A second signal exits at once. */
@@ -35,7 +37,9 @@ function drainOnSignal(app: FastifyInstance) {
 
 export async function serve(environment: Environment, isDemo: boolean) {
   const settings = readSettings(environment);
-  const app = await buildApp(settings, { webRoot: WEB_ROOT, isDemo });
+  const providers = await chooseProviders(settings);
+  const warmedUp = providers.warmUp();
+  const app = await buildApp(settings, providers, { webRoot: WEB_ROOT, isDemo });
   const { PORT: port, HOST: host } = settings;
   await app.listen({ port, host }).catch(({ code }: NodeJS.ErrnoException) => {
     throw new StartError(
@@ -46,6 +50,7 @@ export async function serve(environment: Environment, isDemo: boolean) {
   });
   drainOnSignal(app);
   keepHeapSmall();
-  warmUp();
+  loadZones();
+  await warmedUp;
   console.log(summary(settings, (app.server.address() as AddressInfo).port, isDemo));
 }

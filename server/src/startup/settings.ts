@@ -53,7 +53,7 @@ const proxies = z
     ],
     "must be true, or the proxies' addresses or ranges between commas",
   )
-  .default(false);
+  .optional();
 
 const schema = z.object({
   PORT: count(8080, 0, 65535),
@@ -77,6 +77,13 @@ const schema = z.object({
   YAHOO_CALLS_PER_MINUTE: count(600),
   TOMTOM_CALLS_PER_SECOND: count(5),
   VALHALLA_CALLS_PER_SECOND: count(1),
+  HTTPS_PROXY: z
+    .string()
+    // Other programs take a proxy with no scheme, so it is often set like that.
+    .transform((address) => (address.includes('://') ? address : `http://${address}`))
+    .pipe(z.url({ protocol: /^(https?|socks5)$/, error: 'must be an http, https or socks5 URL' }))
+    .optional(),
+  NO_PROXY: text,
   USER_AGENT: z
     .string()
     .regex(/^[ -~]+$/, 'must be plain ASCII')
@@ -133,7 +140,8 @@ export const withoutBlanks = (environment: Environment): Environment =>
   );
 
 export function readSettings(environment: Environment) {
-  const { data, error } = schema.safeParse(withoutBlanks(environment));
+  const { https_proxy: HTTPS_PROXY, no_proxy: NO_PROXY, ...given } = withoutBlanks(environment);
+  const { data, error } = schema.safeParse({ HTTPS_PROXY, NO_PROXY, ...given });
   if (!data) {
     const complaints = error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`);
     throw new StartError(complaints.join('\n'));

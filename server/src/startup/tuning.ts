@@ -1,17 +1,9 @@
 import { setFlagsFromString } from 'node:v8';
 
-import { readFeed } from '../news/parseFeed';
 import { zoneNamed } from '../util/time';
 
-const REHEARSAL_ITEM = `<item><title>A <![CDATA[<b>title</b>]]> &amp; more</title>
-  <link>/story</link><pubDate>Mon, 06 Jul 2026 08:00:00 GMT</pubDate></item>`;
-
-/** Compiles the feed parser and loads the zone database before the first visitor has to wait. */
-export function warmUp() {
-  const feed = Buffer.from(
-    `<rss version="2.0"><channel>${REHEARSAL_ITEM.repeat(40)}</channel></rss>`,
-  );
-  for (let turn = 0; turn < 4; turn += 1) readFeed(feed, 'https://feed.invalid');
+/** Loads the zone database before the first visitor has to wait. */
+export function loadZones() {
   zoneNamed('Europe/London')(Date.now());
 }
 

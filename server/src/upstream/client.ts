@@ -1,74 +1,47 @@
-import type { IncomingHttpHeaders } from 'node:http';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type * as z from 'zod';
 
-import { isLoopback, isPrivateInTransit } from '../util/addresses';
 import { warn } from '../util/log';
-import { Problem } from '../util/problem';
+import { NotAsked, Problem } from '../util/problem';
 import { cleanTexts } from '../util/text';
 import { MINUTE, SECOND } from '../util/time';
-import { Pace, type Rate } from './pace';
-import { ACCEPTED_ENCODINGS, readBody, send } from './transport';
+import type { Allowance } from './allowance';
+import { currentWaiters } from './callers';
+import { isForAdapter, Misconduct, type Call, type Reply, type Transport } from './transport';
 
-const DEADLINE_MS = 6 * SECOND;
-const MAX_BODY_BYTES = 5 * 1024 * 1024;
-const MAX_REDIRECTS = 5;
-const REDIRECTS = new Set([301, 302, 303, 307, 308]);
+const CALL_MS = 6 * SECOND;
+/** Queueing included, a request is answered within this, and so within the app's 10 s. */
+export const REQUEST_MS = 9 * SECOND;
 
 interface UpstreamOptions {
   /** Starts the sentence in error replies and logs: "Open-Meteo did not answer in time." */
   name: string;
-  rate: Rate;
-  userAgent: string;
-}
-
-interface Call {
-  headers?: Record<string, string>;
-  /** Sent as JSON in a POST. */
-  body?: object;
-}
-
-export interface UpstreamReply {
-  status: number;
-  headers: IncomingHttpHeaders;
-  /** Where the body came from, after any redirects. */
-  url: string;
-  body: Buffer;
+  allowance: Allowance;
+  transport: Pick<Transport, 'send'>;
+  /** The statuses with which the provider says that it has had enough. */
+  pauseOn?: number[];
 }
 
 /** The only way out of the server: one instance for each provider and each feed. */
 export class Upstream {
-  readonly #pace: Pace;
   #loggedAt = -Infinity;
 
-  constructor(private readonly options: UpstreamOptions) {
-    this.#pace = new Pace(options.rate);
-  }
+  constructor(private readonly options: UpstreamOptions) {}
 
   /** Resolves with a success, a 304, or a 400 or 404, whose meaning only an adapter knows. */
-  async request(address: URL, call: Call = {}): Promise<UpstreamReply> {
-    const deadline = new AbortController();
-    const timer = setTimeout(() => deadline.abort(), DEADLINE_MS);
+  async request(address: URL, call: Call = {}): Promise<Reply> {
+    const { allowance, pauseOn = [429] } = this.options;
+    const turn = await allowance.turnFor(currentWaiters());
+    if ('retryAfterMs' in turn) throw this.#notAsked(turn.retryAfterMs);
     try {
-      await this.#awaitTurn();
-      const { response, url } = await this.#follow(address, call, deadline.signal);
-      const { statusCode: status = 0, headers } = response;
-      if (status === 429) this.#pace.backOff(headers['retry-after']);
-      else this.#pace.accepted();
-      if (status >= 300 && ![304, 400, 404].includes(status)) throw this.refusal(status);
-      const body = await readBody(response, MAX_BODY_BYTES);
-      if (!body) throw this.failure('sent more than 5 MB');
-      return { status, headers, url: url.href, body };
-    } catch (error) {
-      const timedOut = deadline.signal.aborted;
-      // Frees the connection of a body that was not read to its end.
-      deadline.abort();
-      if (error instanceof Problem) throw error;
-      throw timedOut
-        ? this.failure('did not answer in time', 504)
-        : this.failure('could not be reached');
+      const leftMs = turn.arrivedAt + REQUEST_MS - performance.now();
+      const reply = await this.#sendWithin(Math.min(CALL_MS, leftMs), address, call);
+      const { status, headers } = reply;
+      if (pauseOn.includes(status)) allowance.pause.begin(status, headers.get('retry-after'));
+      else allowance.pause.accepted();
+      if (!isForAdapter(status)) throw this.refusal(status);
+      return reply;
     } finally {
-      clearTimeout(timer);
+      turn.end();
     }
   }
 
@@ -83,49 +56,53 @@ export class Upstream {
   }
 
   refusal(status: number) {
-    return this.failure(`answered with status ${status}`);
+    const retryAfterMs = this.options.allowance.pause.leftMs || undefined;
+    const message = this.#logged(`answered with status ${status}`);
+    return new Problem(502, message, { cause: status, retryAfterMs });
   }
 
-  failure(what: string, status = 502) {
+  failure(what: string, status = 502, cause?: string) {
+    return new Problem(status, this.#logged(what), { cause });
+  }
+
+  #notAsked(retryAfterMs: number) {
+    const { pause } = this.options.allowance;
+    if (pause.leftMs) {
+      const message = this.#logged(`answered with status ${pause.status}`);
+      return new NotAsked(502, message, { cause: pause.status, retryAfterMs });
+    }
+    // No wait means that the client has left, which is nothing for the operator to read.
+    const message = retryAfterMs ? this.#logged('has had its share of calls for now') : 'Dropped.';
+    return new NotAsked(503, message, { retryAfterMs });
+  }
+
+  #logged(what: string) {
     const message = `${this.options.name} ${what}.`;
     if (performance.now() - this.#loggedAt > MINUTE) {
       this.#loggedAt = performance.now();
       warn(message);
     }
-    return new Problem(status, message);
+    return message;
   }
 
-  async #awaitTurn() {
-    const waitMs = this.#pace.isBackingOff ? 0 : this.#pace.book();
-    if (waitMs === undefined) throw this.failure('has had its share of calls for now', 503);
-    if (waitMs > 0) await sleep(waitMs);
-    if (this.#pace.isBackingOff) throw this.failure('asked for a pause');
-  }
-
-  async #follow(first: URL, call: Call, signal: AbortSignal) {
-    const { userAgent } = this.options;
-    const headers = {
-      'user-agent': userAgent,
-      'accept-encoding': ACCEPTED_ENCODINGS,
-      ...call.headers,
-    };
-    const body = call.body && JSON.stringify(call.body);
-    let url = first;
-    for (let hop = 0; hop <= MAX_REDIRECTS; hop += 1) {
-      const response = await send(url, { method: body ? 'POST' : 'GET', headers, signal }, body);
-      const location = REDIRECTS.has(response.statusCode ?? 0) && response.headers.location;
-      if (!location) return { response, url };
-      response.destroy();
-      url = new URL(location, url);
-      if (!mayRedirect(first, url)) throw this.failure('redirected to an unsafe address');
-    }
-    throw this.failure('redirected too often');
+  /** The timer rejects by itself, so the call ends even if the transport ignores the signal. */
+  #sendWithin(ms: number, address: URL, call: Call) {
+    return new Promise<Reply>((resolve, reject) => {
+      const deadline = new AbortController();
+      const timer = setTimeout(() => {
+        reject(this.failure('did not answer in time', 504));
+        deadline.abort();
+      }, ms);
+      this.options.transport
+        .send(address, call, deadline.signal)
+        .then(resolve, (error: NodeJS.ErrnoException) => {
+          if (error instanceof Misconduct) reject(this.failure(error.message));
+          else reject(this.failure('could not be reached', 502, error.code));
+        })
+        .finally(() => clearTimeout(timer));
+    });
   }
 }
-
-/** A redirect may not drop TLS, nor cross between this machine and the outside. */
-export const mayRedirect = (from: URL, to: URL) =>
-  isPrivateInTransit(to) && isLoopback(from.hostname) === isLoopback(to.hostname);
 
 export function urlAt(origin: string, path: string, query: Record<string, string | undefined>) {
   const url = new URL(path, origin);

@@ -1,39 +1,130 @@
-// Node's own client, not fetch: fetch loads slowly on first use and doubles memory under load.
-import { request as overHttp, type IncomingMessage, type RequestOptions } from 'node:http';
-import { request as overHttps } from 'node:https';
-import { setDefaultAutoSelectFamilyAttemptTimeout } from 'node:net';
-import { pipeline } from 'node:stream';
-import { createBrotliDecompress, createUnzip } from 'node:zlib';
+import { urlToHttpOptions } from 'node:url';
+import { CookieJar } from 'tough-cookie';
+import { EnvHttpProxyAgent, fetch, type Dispatcher, type Headers } from 'undici';
 
-// Node gives each of a host's addresses 250 ms, too little for a provider on another continent.
-setDefaultAutoSelectFamilyAttemptTimeout(1000);
+import { isLoopback, isPrivateInTransit } from '../util/addresses';
+import { SECOND } from '../util/time';
 
-const DECODERS = new Map([
-  ['gzip', createUnzip],
-  ['br', createBrotliDecompress],
-]);
+const MAX_BODY_BYTES = 5 * 1024 * 1024;
+const MAX_REDIRECTS = 5;
 
-export const ACCEPTED_ENCODINGS = [...DECODERS.keys()].join(', ');
+export interface Call {
+  headers?: Record<string, string>;
+  /** Sent as JSON in a POST. */
+  body?: object;
+}
 
-export const send = (url: URL, options: RequestOptions, body?: string) =>
-  new Promise<IncomingMessage>((resolve, reject) => {
-    const request = url.protocol === 'https:' ? overHttps : overHttp;
-    request(url, options, resolve).on('error', reject).end(body);
-  });
+export interface Reply {
+  status: number;
+  headers: Headers;
+  /** Where the body came from, after any redirects. */
+  url: string;
+  /** Empty for a status that no adapter reads. */
+  body: Buffer;
+}
 
-/** The decoded body, or nothing as soon as it passes `maxBytes`. */
-export async function readBody(response: IncomingMessage, maxBytes: number) {
-  // A 304 can name the encoding of the body that it does not have.
-  const encoding = response.statusCode === 304 ? '' : response.headers['content-encoding'];
-  const decoder = DECODERS.get(encoding?.toLowerCase() ?? '');
-  // A failure on either side surfaces in the loop below.
-  const stream = decoder ? pipeline(response, decoder(), () => undefined) : response;
-  const chunks: Buffer[] = [];
+/** A reply that broke one of our rules. The message ends a sentence about the provider. */
+export class Misconduct extends Error {}
+
+/** A success, a 304, or a 400 or 404, whose meaning only an adapter knows. */
+export const isForAdapter = (status: number) => status < 300 || [304, 400, 404].includes(status);
+
+/** A redirect may not drop TLS, nor cross between this machine and the outside. */
+export const mayRedirect = (from: URL, to: URL) =>
+  isPrivateInTransit(to) && isLoopback(from.hostname) === isLoopback(to.hostname);
+
+/** Sees each hop of one call: checks where it leads, and carries cookies set on the way. */
+function overHops(first: URL): Dispatcher.DispatcherComposeInterceptor {
+  const jar = new CookieJar();
+  let hops = 0;
+  return (dispatch) => (options, handler) => {
+    const url = new URL(String(options.origin) + options.path);
+    if (!mayRedirect(first, url)) throw new Misconduct('redirected to an unsafe address');
+    if (hops > MAX_REDIRECTS) throw new Misconduct('redirected too often');
+    const cookie = hops ? jar.getCookieStringSync(url.href) : '';
+    hops += 1;
+    const headers = { ...(options.headers as Record<string, string>), ...(cookie && { cookie }) };
+    return dispatch(
+      { ...options, headers },
+      {
+        onRequestStart: (...event) => handler.onRequestStart?.(...event),
+        onResponseData: (...event) => handler.onResponseData?.(...event),
+        onResponseEnd: (...event) => handler.onResponseEnd?.(...event),
+        onResponseError: (...event) => handler.onResponseError?.(...event),
+        onResponseStart(controller, status, received, statusText) {
+          const cookies = received.location ? (received['set-cookie'] ?? []) : [];
+          for (const line of [cookies].flat()) {
+            jar.setCookieSync(line, url.href, { ignoreError: true });
+          }
+          handler.onResponseStart?.(controller, status, received, statusText);
+        },
+      },
+    );
+  };
+}
+
+/** A private feed's address can hold a password, which `fetch` takes only as a header. */
+function authorizationIn(address: URL) {
+  const { auth } = urlToHttpOptions(address);
+  return auth ? { authorization: `Basic ${Buffer.from(auth).toString('base64')}` } : undefined;
+}
+
+async function readAtMost(body: AsyncIterable<Uint8Array>) {
+  const chunks: Uint8Array[] = [];
   let size = 0;
-  for await (const chunk of stream as AsyncIterable<Buffer>) {
+  for await (const chunk of body) {
     size += chunk.length;
-    if (size > maxBytes) return undefined;
+    if (size > MAX_BODY_BYTES) throw new Misconduct('sent more than 5 MB');
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
+}
+
+/** The connections to every provider and feed. */
+export class Transport {
+  readonly #agent: Dispatcher;
+
+  constructor(private readonly settings: TransportSettings) {
+    this.#agent = new EnvHttpProxyAgent({
+      // Plain HTTP is only ever for this machine, and must stay on it.
+      httpProxy: '',
+      httpsProxy: settings.HTTPS_PROXY ?? '',
+      noProxy: settings.NO_PROXY ?? '',
+      // Node gives each of a host's addresses 250 ms, too little for another continent.
+      autoSelectFamily: true,
+      autoSelectFamilyAttemptTimeout: SECOND,
+    });
+  }
+
+  async send(address: URL, call: Call, signal: AbortSignal): Promise<Reply> {
+    const { status, headers, url, body } = await fetch(
+      address.origin + address.pathname + address.search,
+      {
+        method: call.body ? 'POST' : 'GET',
+        headers: {
+          'user-agent': this.settings.USER_AGENT,
+          ...authorizationIn(address),
+          ...call.headers,
+        },
+        body: call.body && JSON.stringify(call.body),
+        dispatcher: this.#agent.compose(overHops(address)),
+        signal,
+      },
+    ).catch((error: Error) => {
+      throw error.cause ?? error;
+    });
+    if (body && isForAdapter(status)) return { status, headers, url, body: await readAtMost(body) };
+    await body?.cancel();
+    return { status, headers, url, body: Buffer.alloc(0) };
+  }
+
+  close() {
+    return this.#agent.destroy();
+  }
+}
+
+interface TransportSettings {
+  USER_AGENT: string;
+  HTTPS_PROXY?: string;
+  NO_PROXY?: string;
 }

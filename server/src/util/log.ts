@@ -1,8 +1,17 @@
-import { toIso } from './time';
+import { MINUTE, toIso } from './time';
 
 /** Callers pass fixed words and catalogue ids, never anything from a request or a provider. */
 export function warn(line: string) {
   console.error(`${toIso(Date.now())} ${line}`);
+}
+
+const warnedAt = new Map<string, number>();
+
+/** For what any request can run into: the same line at most once a minute. */
+export function warnSeldom(line: string) {
+  if (performance.now() - (warnedAt.get(line) ?? -Infinity) < MINUTE) return;
+  warnedAt.set(line, performance.now());
+  warn(line);
 }
 
 /** Leaves the message out, because it can quote a request or an address with a key in it. */

@@ -1,5 +1,6 @@
 import { weatherSchema, type WeatherSnapshot } from '@morning-board/contract';
 import { weatherQuery, type Point } from '@morning-board/contract/requests';
+import * as z from 'zod';
 
 import type { Resource } from '../cache/cache';
 import { freshnessOf, valueOf } from '../cache/reading';
@@ -10,10 +11,13 @@ import type { WeatherProvider } from './openMeteo';
 
 const FRESH_MS = 10 * MINUTE;
 
+const cachedSchema = z.nullable(weatherSchema);
+
 const toKilometre = (degrees: number) => Math.round(degrees * 100) / 100;
 
 const weatherAt = (place: Point, provider: WeatherProvider): Resource<WeatherSnapshot | null> => ({
   key: `weather:${place.lat},${place.lon}`,
+  schema: cachedSchema,
   keepMs: 6 * HOUR,
   async load() {
     const snapshot = await provider(place);

@@ -1,0 +1,29 @@
+// Runs in a worker thread. Only a feed's newest few items cross back to the server's thread.
+import { worker } from 'workerpool';
+
+import { HOUR } from '../util/time';
+import { readFeed, type FeedItem } from './parseFeed';
+
+const ITEMS_PER_FEED = 10;
+/** Publishers' clocks run a little fast; a date further ahead would pin its story to the top. */
+const MAX_LEAD_MS = HOUR;
+
+/** Null when the bytes are not a feed. */
+function digest(bytes: Uint8Array, url: string, contentType: string, now: number) {
+  let items;
+  try {
+    items = readFeed(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), url, contentType);
+  } catch {
+    return null;
+  }
+  const due = items.filter(({ time }) => time <= now + MAX_LEAD_MS);
+  const byUrl = new Map<string, FeedItem>();
+  for (const item of due.sort((a, b) => b.time - a.time)) {
+    if (byUrl.size === ITEMS_PER_FEED) break;
+    if (!byUrl.has(item.url)) byUrl.set(item.url, item);
+  }
+  return { newest: [...byUrl.values()], holdsBack: due.length < items.length };
+}
+export type Digest = typeof digest;
+
+worker({ digest });

@@ -1,0 +1,59 @@
+import { pool, type Pool } from 'workerpool';
+
+import { feedWorkerCode } from '../startup/files';
+import { SECOND } from '../util/time';
+import type { Digest } from './feedWorker';
+
+const MAX_PARSE_MS = 4 * SECOND;
+/** Enough for 5 MB of the shortest items. */
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 72, maxYoungGenerationSizeMb: 6 };
+/** Nearly every real feed is smaller. */
+const USUAL_MAX_BYTES = 512 * 1024;
+
+const REHEARSAL_ITEM = `<item><title>A <![CDATA[<b>title</b>]]> &amp; more</title>
+  <link>/story</link><pubDate>Mon, 06 Jul 2026 08:00:00 GMT</pubDate></item>`;
+
+/** Parses feeds off the server's thread. Large ones have a thread apart, so they delay no other. */
+export class FeedParsers {
+  readonly #usual: Pool;
+  readonly #large: Pool;
+
+  static async start() {
+    return new FeedParsers(await feedWorkerCode());
+  }
+
+  private constructor(code: string) {
+    const oneThread = () =>
+      pool(code, {
+        maxWorkers: 1,
+        workerType: 'thread',
+        workerThreadOpts: { eval: true, execArgv: [], resourceLimits: HEAP_LIMITS },
+      });
+    this.#usual = oneThread();
+    this.#large = oneThread();
+  }
+
+  /** Rejects when the feed takes more than its time or memory; its thread is then replaced. */
+  async digest(bytes: Uint8Array, url: string, contentType = '') {
+    const parsers = bytes.length > USUAL_MAX_BYTES ? this.#large : this.#usual;
+    try {
+      return await parsers
+        .exec<Digest>('digest', [bytes, url, contentType, Date.now()])
+        .timeout(MAX_PARSE_MS);
+    } finally {
+      // Ending the thread is the one way to get its memory back.
+      const { idleWorkers, pendingTasks } = this.#large.stats();
+      if (idleWorkers && !pendingTasks) void this.#large.terminate();
+    }
+  }
+
+  /** Starts the thread and compiles the parser before the first visitor has to wait. */
+  async warmUp() {
+    const feed = `<rss version="2.0"><channel>${REHEARSAL_ITEM.repeat(160)}</channel></rss>`;
+    await this.digest(Buffer.from(feed), 'https://feed.invalid').catch(() => undefined);
+  }
+
+  async close() {
+    await Promise.all([this.#usual.terminate(true), this.#large.terminate(true)]);
+  }
+}

@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { test } from 'node:test';
+
+import { generateFeeds, HEAVY_FEEDS } from '../support/feeds';
+import { startBoard } from './harness';
+
+async function listening(t, options) {
+  const board = await startBoard(t, options);
+  const url = await board.app.listen({ port: 0, host: '127.0.0.1' });
+  return { ...board, url, port: Number(new URL(url).port) };
+}
+
+for (const [what, body] of Object.entries(HEAVY_FEEDS)) {
+  test(`${what} holds up no other request, and no other feed`, async (t) => {
+    const { providers, get } = await startBoard(t, { feeds: generateFeeds(3, 5) });
+    await get('/news?sources=feed-1');
+    providers.set('news:feed-0', { body: body() });
+    let isDone = false;
+    const heavy = get('/news?sources=feed-0').finally(() => (isDone = true));
+    const before = performance.eventLoopUtilization();
+    assert.equal((await get('/news?sources=feed-2')).body.length, 5);
+    assert.ok(!isDone);
+    assert.ok([200, 502].includes((await heavy).status));
+    assert.ok(performance.eventLoopUtilization(before).utilization < 0.7);
+  });
+}
+
+test('a feed past the memory cap fails alone, and the next large one is read', async (t) => {
+  const { providers, get, log } = await startBoard(t, { feeds: generateFeeds(2, 3000) });
+  providers.set('news:feed-0', { body: HEAVY_FEEDS['one tag with 400,000 attributes']() });
+  assert.equal((await get('/news?sources=feed-0')).status, 502);
+  assert.match(log[0], /feed-0 takes too much time or memory/);
+  assert.equal((await get('/news?sources=feed-1')).body.length, 10);
+});
+
+test('a request that drips its body is cut off at the timeout', { timeout: 10_000 }, async (t) => {
+  const { port } = await listening(t, { requestTimeout: 300 });
+  const socket = connect(port, '127.0.0.1').on('error', () => undefined);
+  socket.write('PUT /push/devices/a/schedule HTTP/1.1\r\nHost: a\r\nContent-Length: 1000\r\n\r\n');
+  const drip = setInterval(() => socket.write(' '), 50);
+  t.after(() => clearInterval(drip));
+  assert.match(String(await once(socket, 'data')), /^HTTP\/1.1 408/);
+  socket.destroy();
+});
+
+test('queued work is dropped when its client hangs up', async (t) => {
+  const { app, providers, url } = await listening(t);
+  // Four held calls fill Open-Meteo's places, so what comes next has to queue.
+  const held = [];
+  await new Promise((resolve) => {
+    providers.set('weather', () => new Promise((release) => held.push(release) === 4 && resolve()));
+    for (const lat of [1, 2, 3, 4]) void app.inject(`/weather?lat=${lat}&lon=0`).then();
+  });
+  providers.restore();
+
+  const leaver = new AbortController();
+  const arrived = once(app.server, 'request');
+  fetch(`${url}/weather?lat=5&lon=0`, { signal: leaver.signal }).catch(() => undefined);
+  const [, response] = await arrived;
+  leaver.abort();
+  await once(response, 'close');
+  const stayer = fetch(`${url}/weather?lat=6&lon=0`);
+  for (const release of held) release({ status: 500, body: '' });
+  const reply = await stayer;
+  assert.deepEqual([reply.status, reply.headers.has('date'), providers.calls()], [200, true, 5]);
+  app.server.closeAllConnections();
+});
