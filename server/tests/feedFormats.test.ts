@@ -117,10 +117,48 @@ test('a date is read in each of its spellings', () => {
     '2026-07-06T16:30:00.000+10:30',
     '2026-07-06 06:00:00',
     '2026/7/6 6:00',
+    'Mon, 06 Jul 2026 14:00:00 WITA',
+    'Mon, 06 Jul 2026 01:00:00 COT',
+    'Mon, 06 Jul 2026 09:30:00 IRST',
+    'Mon, 06 Jul 2026 02:00:00 ET',
+    'Mon, 06 Jul 2026 02:00:00 E.D.T.',
+    'Mon, 06 Jul 2026 02:00:00 (EDT)',
+    'Mon, 06 Jul 2026 02:00:00 Eastern Daylight Time',
+    'Mon, 06 Jul 2026 01:00:00 Eastern Standard Time',
+    'Mon, 06 Jul 2026 01:00:00 Central Time',
+    'Mon, 06 Jul 2026 14:00:00 China Standard Time',
+    'Mon, 06 Jul 2026 07:00:00 British Summer Time',
+    'Mon, 06 Jul 2026 06:00:00 Greenwich Mean Time',
+    'Mon, 06 Jul 2026 08:00:00 Europe/Amsterdam',
+    'Mon, 06 Jul 2026 02:00:00 America/New_York',
+    'Sun, 05 Jul 2026 23:00:00 US/Pacific',
+    'Mon, 06 Jul 2026 06:00:00 Etc/GMT',
+    'Mon, 06 Jul 2026 03:00:00 Etc/GMT+3',
+    'Mon, 06 Jul 2026 11:30:00 UTC+5:30',
+    'Mon, 06 Jul 2026 11:30:00 GMT +0530',
+    'Mon, 06 Jul 2026 11:30:00 +530',
+    'Mon, 06 Jul 2026 03:00:00 -03',
+    'Mon, 06 Jul 2026 01:00:00 −0500',
+    'Mon, 06 Jul 2026 14:00:00 CST +0800',
+    'Mon, 06 Jul 2026 08:00:00 +0200 CEST',
+    'Mon, 06 Jul 2026 08:00:00 0200',
+    'Mon Jul  6 08:00:00 CEST 2026',
+    'Mon Jul 06 06:00:00 +0000 2026',
+    '2026-07-06T08:00:00+02:00[Europe/Paris]',
   ]) {
     assert.equal(readFeedDate(written), Date.parse('2026-07-06T06:00Z'), written);
   }
   assert.equal(readFeedDate('2026-07-06'), Date.parse('2026-07-06T00:00Z'));
+});
+
+test("a region's name follows its clocks through the year", () => {
+  for (const [written, instant] of [
+    ['15 Jan 2026 07:00 ET', '2026-01-15T12:00Z'],
+    ['29 Mar 2026 01:30 Europe/Berlin', '2026-03-29T00:30Z'],
+    ['29 Mar 2026 03:30 Europe/Berlin', '2026-03-29T01:30Z'],
+  ]) {
+    assert.equal(readFeedDate(written), Date.parse(instant), written);
+  }
 });
 
 test('what is no date, or could be two, is not guessed at', () => {
@@ -131,6 +169,9 @@ test('what is no date, or could be two, is not guessed at', () => {
     '31 Feb 2026',
     '2026-13-01',
     '6 Jul 2026 08:00 XYZT',
+    '6 Jul 2026 08:00 Mars/Olympus',
+    '6 Jul 2026 08:00 Tea Time',
+    '6 Jul 2026 08:00 +9900',
     '6 Jul 2026 25:61',
   ]) {
     assert.equal(readFeedDate(written), undefined, written);
