@@ -69,6 +69,7 @@ describe('the command', { concurrency: 3 }, () => {
     const { YAHOO_URL } = parse(readFileSync(join(cwd, '.env')));
     assert.ok(output().includes(`Yahoo Finance at ${YAHOO_URL}`));
     assert.match(output(), /Route +Valhalla[^]*TomTom key .* live traffic and street addresses/);
+    assert.match(output(), /morning-board --check/);
   });
 
   test('--live keeps what .env already holds', async (t) => {

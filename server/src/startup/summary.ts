@@ -16,6 +16,7 @@ function liveLines(settings: Settings) {
     `  Quotes   ${role('Yahoo Finance', 'YAHOO_URL')}`,
     `  Places   ${tomTom ?? role('Open-Meteo', 'OPEN_METEO_GEOCODING_URL', ', towns only')}`,
     ...(hasKey ? [] : ['A TomTom key (TOMTOM_KEY) adds live traffic and street addresses.']),
+    'To see what each one answers, run `npm start -- --check` (installed: `morning-board --check`).',
   ];
 }
 

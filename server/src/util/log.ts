@@ -1,8 +1,15 @@
 import { MINUTE, toIso } from './time';
 
+let isMuted = false;
+
+/** For `--check`, whose own lines say the same. */
+export function muteWarnings() {
+  isMuted = true;
+}
+
 /** Callers pass fixed words and catalogue ids, never anything from a request or a provider. */
 export function warn(line: string) {
-  console.error(`${toIso(Date.now())} ${line}`);
+  if (!isMuted) console.error(`${toIso(Date.now())} ${line}`);
 }
 
 const warnedAt = new Map<string, number>();
