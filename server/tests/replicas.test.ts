@@ -63,7 +63,7 @@ test('two replicas', needsRedis, async (t) => {
   });
 
   await t.test('share weather, headlines and searches whole', async () => {
-    for (const path of ['/weather?lat=51&lon=0', '/news?sources=deep-orbit', '/assets?q=bitcoin']) {
+    for (const path of ['/weather?lat=51&lon=0', '/news?sources=deep-orbit', '/assets?q=sample']) {
       const [first, calls] = [await a.get(path), providers.calls()];
       assert.deepEqual([(await b.get(path)).body, providers.calls()], [first.body, calls]);
     }

@@ -76,7 +76,7 @@ function roleProbes(settings: Settings, { weather, route, places, quotes }: Prov
       name: 'Asset search',
       ...yahoo,
       read: using(quotes, async ({ search }) => {
-        return `${found((await search('bitcoin')).length, 'match for "bitcoin"')} found for "bitcoin"`;
+        return `${found((await search('gold')).length, 'match for "gold"')} found for "gold"`;
       }),
     },
   ];
