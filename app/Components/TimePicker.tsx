@@ -10,11 +10,12 @@ import { timeOfDayText } from '@Utils/time';
 import { ListRow } from './ListRow';
 
 const isAndroid = Platform.OS === 'android';
+const FIRST_TIME = '09:00';
 
 export interface TimePickerProps {
   label: string;
   /** HH:mm, like the time that `onChange` is given. */
-  value: string;
+  value: string | undefined;
   onChange: (time: string) => void;
   testID?: string;
 }
@@ -29,10 +30,14 @@ export function TimePicker({ label, value, onChange, testID }: TimePickerProps) 
       <ListRow
         title={label}
         icon="alarm-outline"
-        value={timeOfDayText(value, clock)}
+        value={value ? timeOfDayText(value, clock) : 'Not set'}
         aria-expanded={picking}
         endIcon={picking ? 'chevron-up' : 'chevron-down'}
-        onPress={() => setPicking(!picking)}
+        onPress={() => {
+          // The wheel has no button to accept what it opens on.
+          if (!value && !isAndroid && !picking) onChange(FIRST_TIME);
+          setPicking(!picking);
+        }}
       />
       {picking && (
         <DateTimePicker
@@ -43,7 +48,7 @@ export function TimePicker({ label, value, onChange, testID }: TimePickerProps) 
           is24Hour={clock === 'h24'}
           locale={clock === 'h24' ? 'en-GB' : 'en-US'}
           // A day on which no zone changes its clocks, so that every time exists.
-          value={new Date(`2026-06-15T${value}`)}
+          value={new Date(`2026-06-15T${value ?? FIRST_TIME}`)}
           onValueChange={(_event, time) => {
             if (isAndroid) setPicking(false);
             onChange(format(time, 'HH:mm'));

@@ -19,10 +19,9 @@ export function TimePicker({ label, value, onChange, testID }: TimePickerProps) 
       <RowText title={label} />
       <input
         type="time"
-        required
         aria-label={label}
         data-testid={testID}
-        value={incomplete ? '' : value}
+        value={incomplete ? '' : (value ?? '')}
         onChange={({ target }) => {
           setIncomplete(!target.value);
           if (target.value) onChange(target.value);

@@ -81,5 +81,5 @@ export function hoursToJudge(hours: ForecastHour[]) {
 }
 
 /** Some models give no chances, and then an hour that they call wet counts as certain. */
-export const chanceInHour = ({ precipChancePct, precipKind }: ForecastHour) =>
+export const chanceInHour = ({ precipChancePct, precipKind }: Partial<ForecastHour>) =>
   precipChancePct ?? (precipKind ? 100 : null);
