@@ -1,9 +1,15 @@
-import { MINUTE, SECOND } from '@Constants/durations';
+import { HOUR, MINUTE, SECOND } from '@Constants/durations';
 
 import {
   backToBoard,
   card,
+  drawFirstFrame,
+  find,
+  labelOf,
   launch,
+  quit,
+  setOnline,
+  tile,
   leaveFor,
   openBoard,
   openSettings,
@@ -14,7 +20,7 @@ import {
   wait,
 } from './support/app';
 import { backend, callsTo, hang, reply } from './support/backend';
-import { forecast, hoursFrom } from './support/data';
+import { at, forecast, hoursFrom } from './support/data';
 import { phone, recorded, save, setClock, travelTo } from './support/phone';
 
 const BRIGHTON = { latitude: 50.822531, longitude: -0.137163 };
@@ -109,7 +115,7 @@ test.each([
   expect(card('weather')[1]).toBe(message);
 });
 
-test('snow is named beside the advice, and the provider is credited', async () => {
+test('snow is named in the advice, and the provider is credited', async () => {
   const credit = { text: 'Weather by Example', url: 'https://weather.example' };
   backend.answers['/weather'] = forecast({
     high: -2,
@@ -120,10 +126,77 @@ test('snow is named beside the advice, and the provider is credited', async () =
   });
   await openWeather();
   expect(card('weather')).toEqual(
-    expect.arrayContaining(['Snow', 'H −2°  L −6°', 'Rain likely — take an umbrella']),
+    expect.arrayContaining(['Snow', 'H −2° L −6°', 'Snow likely — allow extra time', 'Ice']),
   );
   await tap(credit.text);
   expect(recorded('browser')).toEqual([credit.url]);
+});
+
+test('the card names its town from the first frame on, and says its answer in a sentence', async () => {
+  phone.lastFix = BRIGHTON;
+  const hourly = hoursFrom(at('07:00'), 12).map((hour, index) => ({
+    ...hour,
+    precipChancePct: index < 10 ? 5 : 80,
+  }));
+  backend.answers['/weather'] = forecast({ ...BRIGHTON, feelsLike: 3, windKph: 45, hourly });
+  await openWeather({ location: 'granted' });
+  await quit();
+  drawFirstFrame();
+  expect(card('weather')).toEqual([
+    'Weather',
+    'Brighton',
+    '7°',
+    'Cloudy',
+    'H 11° L 4° · feels 3°',
+    'Rain likely — take an umbrella',
+    'Wind',
+    'from 17:00',
+  ]);
+  expect(labelOf(find('heading-weather'))).toBe(
+    'Weather. 7° in Brighton, Cloudy, feels like 3°, high 11°, low 4°, Rain likely — take an umbrella from 17:00, watch for: Wind',
+  );
+  await wait();
+  expect(backend.requests.map(({ url }) => url).filter((url) => url !== '/health')).toEqual([
+    '/weather',
+  ]);
+});
+
+test.each([[[]], [undefined]])("the day's chance counts when the hours are %p", async (hourly) => {
+  backend.answers['/weather'] = forecast({ precipChancePct: 60, ...(hourly && { hourly }) });
+  await openWeather();
+  expect(card('weather').at(-1)).toBe('Rain likely — take an umbrella');
+});
+
+test("last night's forecast speaks for this morning from its hours, until they run out", async () => {
+  setClock('2026-03-09T21:00');
+  const snow = { temp: -2, feelsLike: -8, precipChancePct: 95, precipKind: 'snow', sky: 'snow' };
+  backend.answers['/weather'] = forecast({
+    currentTemp: 9,
+    hourly: hoursFrom(at('21:00'), 36).map((hour, index) => ({
+      ...hour,
+      ...(index >= 7 && index < 15 ? snow : { temp: 1 }),
+    })),
+    daily: [{ date: '2026-03-10', high: 1, low: -4 }],
+  });
+  await openWeather();
+  await setOnline(false);
+  await quit();
+  setClock('2026-03-10T07:05');
+  await launch();
+  expect(card('weather').slice(1)).toEqual([
+    'Updated Mon 21:00',
+    '−2°',
+    'Snow',
+    'H 1° L −4° · feels −8°',
+    'Snow likely — allow extra time',
+    'Ice',
+    'until 12:00',
+  ]);
+  expect(tile('weather')).toBe('Weather, −2°, Snow, stale');
+
+  await leaveFor(26 * HOUR);
+  expect(card('weather')[2]).toBe('The saved forecast has run out');
+  expect(card('weather').join()).not.toContain('°');
 });
 
 test('the strip has twelve real hours on the night the clocks go back', async () => {
@@ -147,7 +220,7 @@ describe('units', () => {
     await tap('12-hour');
     await backToBoard();
 
-    expect(card('weather')).toEqual(expect.arrayContaining(['45°', 'H 52°  L 39°', '1:00 PM']));
+    expect(card('weather')).toEqual(expect.arrayContaining(['45°', 'H 52° L 39°', '1 PM']));
     expect(texts()).not.toContain('7°');
     expect(texts().filter((text) => /\d:\d\d(?! [AP]M)/.test(text))).toEqual([]);
     expect(callsTo('/weather')).toHaveLength(1);

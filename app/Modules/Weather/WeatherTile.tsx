@@ -1,24 +1,17 @@
 import { GlanceTile } from '@Components/GlanceTile';
-import { useNow } from '@Hooks/useNow';
-import { preferences } from '@Services/Saved/preferences';
 
-import { adviceFor, skyIcon, temperatureText } from './rules';
-import { useWeather } from './useWeather';
+import { useBriefing } from './useBriefing';
 
 export function WeatherTile() {
-  const now = useNow();
-  const { tempUnit, clock } = preferences.use();
+  const { state, briefing } = useBriefing();
+  const { temperature, advice, text, icon } = briefing ?? {};
   return (
-    <GlanceTile state={useWeather()}>
-      {(weather) =>
-        weather
-          ? {
-              value: temperatureText(weather.currentTemp, tempUnit),
-              word: adviceFor(weather, now, clock).word,
-              icon: skyIcon(weather, now),
-            }
-          : { word: 'No data' }
-      }
+    <GlanceTile state={state}>
+      {() => ({
+        value: temperature,
+        word: briefing ? (advice?.word ?? text ?? 'Forecast') : 'No data',
+        icon,
+      })}
     </GlanceTile>
   );
 }
