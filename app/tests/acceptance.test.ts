@@ -101,6 +101,7 @@ test('8. Calendar events', async () => {
   await launch();
   expect(card('calendar')).toEqual([
     'Calendar',
+    'next in 2 h 30 min',
     '09:30',
     'Stand-up',
     '13:00',

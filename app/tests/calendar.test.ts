@@ -84,7 +84,26 @@ test('six rows show, and only live events of visible calendars count as more', a
     '10:00, Lesson 10',
   ]);
   expect(rows()).toHaveLength(6);
-  expect(card('calendar')).toContain('+2 more');
+  await tap('+2 more');
+  expect(rows().slice(6)).toEqual([
+    '14:00, Lesson 14, until 15:00',
+    '15:00, Lesson 15, until 16:00',
+  ]);
+});
+
+test('a night shift says when it ends, and does not hide the next meeting', async () => {
+  const shift = calendarEvent('Night shift', at('19:00', -1), { endDate: at('07:30') });
+  await openCalendar([shift]);
+  expect(rows()).toEqual(['Until 07:30, Night shift']);
+  expect(tile('calendar')).toBe('Calendar, Until 07:30, Night shift');
+
+  phone.events.push(calendarEvent('Handover', at('08:28')));
+  await pullToRefresh();
+  expect(card('calendar')).toContain('next in 1 h 28 min');
+  expect(tile('calendar')).toBe('Calendar, 08:28, Handover');
+  expect(labelOf(screen.getByTestId('heading-calendar'))).toBe(
+    'Calendar. 2 events today, next in 1 h 28 min: Handover, 08:28',
+  );
 });
 
 test.each(['fa-IR', 'bn-BD', 'ar-EG', 'mr-IN', 'my-MM'])('dates are read in %s', async (tag) => {

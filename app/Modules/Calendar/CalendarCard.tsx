@@ -1,84 +1,76 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
+import { CardPrompt } from '@Components/CardPrompt';
 import { Label } from '@Components/Label';
-import { Prompt } from '@Components/Prompt';
-import { Row } from '@Components/Row';
+import { Touchable } from '@Components/Touchable';
+import { useModuleSlot } from '@Contexts/moduleSlot';
 import { useNow } from '@Hooks/useNow';
-import { useTheme } from '@Hooks/useTheme';
 import { deviceCalendar } from '@Services/Device/calendar';
 import { obtain } from '@Services/Device/permissions';
 import { rereadDevice } from '@Services/Engine/engine';
 import { usePreference } from '@Services/Saved/preferences';
 import type { DeviceEvent } from '@Types/calendar';
-import { timeText } from '@Utils/time';
+import { payloadOf } from '@Utils/payloads';
 
-import { isFinished, MAX_EVENT_ROWS, occurrenceKey, titleOf } from './rules';
+import { EventRow, ROW_HEIGHT } from './EventRow';
+import { beganEarlier, closedRows, occurrenceKey } from './rules';
 import { useAgenda } from './useAgenda';
-
-const ROW_HEIGHT = 30;
+import { agendaSentence, countdownText, NO_EVENTS } from './wording';
 
 export function CalendarCard() {
+  const state = useAgenda();
   const now = useNow();
+  const clock = usePreference('clock');
   return (
-    <CardFrame state={useAgenda()} height={3 * ROW_HEIGHT} setup={<AccessPrompt />}>
-      {(events) => (
-        <>
-          {events.length === 0 && <Prompt message="Nothing on today" />}
-          {events.slice(0, MAX_EVENT_ROWS).map((event) => (
-            <EventRow key={occurrenceKey(event)} event={event} finished={isFinished(event, now)} />
-          ))}
-          {events.length > MAX_EVENT_ROWS && (
-            <Label variant="note" tone="muted">
-              +{events.length - MAX_EVENT_ROWS} more
-            </Label>
-          )}
-        </>
-      )}
+    <CardFrame
+      state={state}
+      height={3 * ROW_HEIGHT}
+      note={countdownText(payloadOf(state) ?? [], now)}
+      spoken={(events) => agendaSentence(events, now, clock)}
+      setup={
+        <CardPrompt message="Allow calendar access" detail="Your events never leave this phone.">
+          <PillButton
+            title="Give access"
+            onPress={() => deviceCalendar && obtain(deviceCalendar.permission).then(rereadDevice)}
+          />
+        </CardPrompt>
+      }
+    >
+      {(events) =>
+        events.length > 0 ? (
+          <Agenda events={events} now={now} />
+        ) : (
+          <CardPrompt message={NO_EVENTS} />
+        )
+      }
     </CardFrame>
   );
 }
 
-function AccessPrompt() {
-  if (!deviceCalendar) return null;
-  const { permission } = deviceCalendar;
+function Agenda({ events, now }: { events: DeviceEvent[]; now: number }) {
+  const { open, toggle } = useModuleSlot();
+  const rows = open ? events : closedRows(events, now);
+  const wideTimes = rows.some((event) => beganEarlier(event, now));
   return (
-    <Prompt message="Allow calendar access" detail="Your events never leave this phone.">
-      <PillButton title="Give access" onPress={() => obtain(permission).then(rereadDevice)} />
-    </Prompt>
-  );
-}
-
-function EventRow({ event, finished }: { event: DeviceEvent; finished: boolean }) {
-  const clock = usePreference('clock');
-  const { colors } = useTheme();
-  const timeWidth = (clock === 'h12' ? 62 : 48) * useWindowDimensions().fontScale;
-  const time = event.allDay ? 'All day' : timeText(event.start, clock);
-  const backgroundColor = event.calendarColor ?? colors.calendar;
-  return (
-    <Row
-      gap={10}
-      accessible
-      role="group"
-      aria-label={`${time}, ${titleOf(event)}${finished ? ', finished' : ''}`}
-      testID="calendar-event"
-      style={styles.row}
-    >
-      <Label variant="note" tone="muted" style={{ minWidth: timeWidth }}>
-        {time}
-      </Label>
-      <View style={[styles.colour, { backgroundColor }, finished && styles.faded]} />
-      <Label tone={finished ? 'muted' : 'text'} numberOfLines={2} style={styles.title}>
-        {titleOf(event)}
-      </Label>
-    </Row>
+    <>
+      {rows.map((event) => (
+        <EventRow key={occurrenceKey(event)} {...{ event, now, open, wideTimes }} />
+      ))}
+      {rows.length < events.length && (
+        <Touchable aria-expanded={false} onPress={toggle} style={styles.more}>
+          <Label
+            variant="cardTitle"
+            tone="calendar"
+          >{`+${events.length - rows.length} more`}</Label>
+        </Touchable>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: ROW_HEIGHT, paddingVertical: 2 },
-  colour: { width: 4, height: 18, borderRadius: 2 },
-  faded: { opacity: 0.35 },
-  title: { flex: 1 },
+  // The target reaches over the last row and into the card's padding.
+  more: { justifyContent: 'center', marginTop: -11, marginBottom: -9 },
 });

@@ -1,10 +1,9 @@
 import { GlanceTile } from '@Components/GlanceTile';
 import { useNow } from '@Hooks/useNow';
 import { usePreference } from '@Services/Saved/preferences';
-import { timeText } from '@Utils/time';
 
-import { nextEvent, titleOf } from './rules';
 import { useAgenda } from './useAgenda';
+import { highlightOf } from './wording';
 
 export function CalendarTile() {
   const now = useNow();
@@ -12,12 +11,9 @@ export function CalendarTile() {
   return (
     <GlanceTile state={useAgenda()}>
       {(events) => {
-        const next = nextEvent(events, now);
-        if (!next) return { value: '0', word: events.length > 0 ? 'left today' : 'events' };
-        return {
-          value: next.allDay ? 'All day' : timeText(next.start, clock),
-          word: titleOf(next),
-        };
+        const highlight = highlightOf(events, now, clock);
+        if (!highlight) return { value: '0', word: events.length > 0 ? 'left today' : 'events' };
+        return { value: highlight.time, word: highlight.title };
       }}
     </GlanceTile>
   );

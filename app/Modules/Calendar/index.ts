@@ -13,7 +13,7 @@ export const calendar: BoardModule = {
   accent: 'calendar',
   sources: [agendaSource],
   Card: CalendarCard,
-  height: (open) => (open ? 200 : 110),
+  height: (open) => (open ? 180 : 110),
   Tile: CalendarTile,
   useSummary: useCalendarSummary,
   unavailable: () => (demoEventsOn.get() || deviceCalendar ? undefined : 'needs the phone app'),

@@ -2,7 +2,8 @@ import { HOUR } from '@Constants/durations';
 
 import { at } from '../../tests/support/data';
 import { describeInEachZone, travelTo } from '../../tests/support/phone';
-import { dayAround, nextEvent, todaysEvents } from './rules';
+import { closedRows, dayAround, todaysEvents } from './rules';
+import { highlightOf } from './wording';
 
 const event = (title, start, end) => ({ eventId: title, title, start, end, allDay: false });
 const listed = (events) =>
@@ -31,19 +32,32 @@ describeInEachZone(() => {
     expect(listed(events)).toEqual(['All day: Trip', 'All day: On call', 'Shift']);
   });
 
-  test('the next event is the one that is on, then the coming one, then an all-day one', () => {
+  test('the highlight is the coming event, then one that is on, then an all-day one', () => {
     const events = todaysEvents(
       [
         event('Trip', at('00:00'), at('00:00', 2)),
-        event('Run', at('06:30'), at('07:30')),
+        event('Focus', at('06:30'), at('17:00')),
         event('Lunch', at('12:00'), at('13:00')),
       ],
       Date.now(),
     );
-    const titles = ['07:29', '07:30', '13:00'].map(
-      (time) => nextEvent(events, Date.parse(at(time))).title,
+    const highlights = ['07:00', '13:00', '17:00'].map((time) =>
+      Object.values(highlightOf(events, Date.parse(at(time)), 'h24')).join(' '),
     );
-    expect(titles).toEqual(['Run', 'Lunch', 'Trip']);
+    expect(highlights).toEqual(['12:00 Lunch', 'Until 17:00 Focus', 'All day Trip']);
+  });
+
+  test('finished events give up their rows first, and the next event always has one', () => {
+    const hourly = [8, 9, 10, 11, 12, 13, 14, 15, 16].map((hour) =>
+      event(hour, at(`${hour}:00`), at(`${hour}:30`)),
+    );
+    const rowsAt = (time, events) =>
+      closedRows(todaysEvents(events, Date.now()), Date.parse(at(time))).map(({ title }) => title);
+    expect(rowsAt('07:00', hourly)).toEqual([8, 9, 10, 11, 12, 13]);
+    expect(rowsAt('09:45', hourly)).toEqual([10, 11, 12, 13, 14, 15]);
+    expect(rowsAt('14:45', hourly)).toEqual([11, 12, 13, 14, 15, 16]);
+    const trips = [...'ABCDEFG'].map((title) => event(title, at('00:00'), at('00:00', 2)));
+    expect(rowsAt('14:45', [...trips, ...hourly])).toEqual([...'ABCDE', 15]);
   });
 });
 

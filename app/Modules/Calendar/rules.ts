@@ -4,9 +4,10 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { DAY } from '@Constants/durations';
 import type { DeviceEvent } from '@Types/calendar';
 import { uniqueBy } from '@Utils/lists';
+import { minutesUntil } from '@Utils/span';
 import { millis } from '@Utils/time';
 
-export const MAX_EVENT_ROWS = 6;
+const MAX_CLOSED_ROWS = 6;
 
 /** The local day around `now`, which is 23 or 25 hours long when the clocks change. */
 export function dayAround(now: number) {
@@ -31,12 +32,24 @@ export function todaysEvents(events: DeviceEvent[], now: number): DeviceEvent[] 
     .sort((a, b) => Number(b.allDay) - Number(a.allDay) || millis(a.start) - millis(b.start));
 }
 
-export const titleOf = ({ title }: DeviceEvent) => title?.trim() || '(No title)';
-
 export const isFinished = ({ end }: DeviceEvent, now: number) => millis(end) <= now;
 
-/** The timed event that is on or comes next, else one that lasts all day. */
-export function nextEvent(events: DeviceEvent[], now: number) {
-  const open = events.filter((event) => !isFinished(event, now));
-  return open.find(({ allDay }) => !allDay) ?? open[0];
+/** A timed event that runs into today from yesterday. */
+export const beganEarlier = ({ allDay, start }: DeviceEvent, now: number) =>
+  !allDay && millis(start) < +dayAround(now).start;
+
+export const nextToStart = (events: DeviceEvent[], now: number) =>
+  events.find(({ allDay, start }) => !allDay && minutesUntil(millis(start), now) > 0);
+
+/** The next event always has a row. Finished ones give way first, from the earliest on. */
+export function closedRows(events: DeviceEvent[], now: number) {
+  const next = nextToStart(events, now);
+  const finished = events.filter((event) => isFinished(event, now));
+  const byClaim = new Set([
+    ...events.filter((event) => event === next),
+    ...events.filter((event) => !isFinished(event, now)),
+    ...finished.reverse(),
+  ]);
+  const shown = [...byClaim].slice(0, MAX_CLOSED_ROWS);
+  return events.filter((event) => shown.includes(event));
 }
