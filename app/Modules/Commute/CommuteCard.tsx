@@ -1,37 +1,60 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
+import { CardPrompt } from '@Components/CardPrompt';
 import { Icon } from '@Components/Icon';
 import { Label } from '@Components/Label';
-import { Prompt } from '@Components/Prompt';
-import { Row } from '@Components/Row';
-import { Tag } from '@Components/Tag';
 import { Touchable } from '@Components/Touchable';
-import { SECOND } from '@Constants/durations';
-import { useNow } from '@Hooks/useNow';
+import { useModuleSlot } from '@Contexts/moduleSlot';
 import { goTo } from '@Services/navigator';
-import { usePreference } from '@Services/Saved/preferences';
-import { timeText } from '@Utils/time';
+import { payloadOf } from '@Utils/payloads';
+import { joinPresent } from '@Utils/text';
 
-import { congestionOf, delayText, etaMinutes, isOutdated, TRAFFIC_LIFETIME } from './rules';
-import { swapDirection, type Trip, useCommute } from './useCommute';
+import { openTripSheet } from './openTripSheet';
+import { MODES } from './plan';
+import { etaMinutes } from './rules';
+import { TripDetails } from './TripDetails';
+import { swapDirection, type Trip } from './tripSource';
+import { SUMMARY_HEIGHT, TripSummary } from './TripSummary';
+import { type Claims, useCommute } from './useCommute';
 
-const CONGESTION_TONES = { Clear: 'up', Moderate: 'warning', Heavy: 'down' } as const;
+const NO_ROUTE = 'No route found';
 
-const placesPrompt = (message: string, action: string) => (
-  <Prompt message={message}>
-    <PillButton title={action} onPress={() => goTo('Places')} />
-  </Prompt>
-);
+const openPlaces = () => goTo('Places');
+
+function sentenceOf(trip: Trip | null, heading: string, claims: Claims | undefined) {
+  if (!trip) return NO_ROUTE;
+  const minutes = `${etaMinutes(trip.durationSec)} min ${heading}`;
+  if (!claims) return `${minutes} when last checked`;
+  const { traffic, arrive, leaveBy } = claims;
+  const leave = leaveBy && `${leaveBy.title} ${leaveBy.detail.replace(' ·', ',')}`;
+  return joinPresent(
+    ', ',
+    minutes,
+    traffic.badge?.text,
+    traffic.figure,
+    traffic.note,
+    arrive,
+    leave,
+  );
+}
 
 export function CommuteCard() {
-  const { state, heading } = useCommute();
+  const { state, plan, heading, claims } = useCommute();
+  const { open } = useModuleSlot();
   return (
     <CardFrame
       state={state}
-      height={66}
-      setup={placesPrompt('Set home and destination', 'Set places')}
+      height={SUMMARY_HEIGHT}
+      icon={MODES[plan.mode].icon}
+      showsAge={!!payloadOf(state) && !claims}
+      spoken={(trip) => sentenceOf(trip, heading, claims)}
+      setup={
+        <CardPrompt message="Set home and destination">
+          <PillButton title="Set places" onPress={openPlaces} />
+        </CardPrompt>
+      }
       accessory={
         state.status !== 'needsSetup' && (
           <Touchable
@@ -39,68 +62,39 @@ export function CommuteCard() {
             onPress={swapDirection}
             style={styles.swap}
           >
-            <Label variant="caption" tone="muted">
+            <Label variant="fine" tone="muted">
               {heading}
             </Label>
-            <Icon name="swap-horizontal" size={16} tone="muted" />
+            <Icon name="swap-horizontal" size={15} tone="muted" />
           </Touchable>
         )
       }
     >
-      {(trip, { updatedAt }) =>
-        trip ? (
-          <Drive trip={trip} loadedAt={updatedAt} />
-        ) : (
-          placesPrompt('No route found', 'Check places')
-        )
-      }
+      {(trip, loaded) => (
+        <>
+          {trip ? (
+            <TripSummary
+              trip={trip}
+              loaded={loaded}
+              claims={claims}
+              offers={!plan.offerClosed && !plan.arriveBy}
+            />
+          ) : (
+            <CardPrompt message={NO_ROUTE}>
+              {plan.mode === 'drive' ? (
+                <PillButton title="Check places" onPress={openPlaces} />
+              ) : (
+                <PillButton title="Change trip" onPress={openTripSheet} />
+              )}
+            </CardPrompt>
+          )}
+          {open && <TripDetails trip={claims ? trip : null} plan={plan} />}
+        </>
+      )}
     </CardFrame>
   );
 }
 
-function Drive({ trip, loadedAt }: { trip: Trip; loadedAt: number }) {
-  const now = useNow(loadedAt + TRAFFIC_LIFETIME);
-  const outdated = isOutdated(trip.liveTraffic, loadedAt, now);
-  const minutes = etaMinutes(trip.durationSec);
-  const arrival = timeText(now + minutes * 60 * SECOND, usePreference('clock'));
-  return (
-    <>
-      <Row wrap spread accessible>
-        <Label variant="hero" tone={outdated ? 'muted' : 'text'}>
-          {minutes}
-          <Label variant="strong"> min</Label>
-        </Label>
-        {!outdated && (
-          <View style={styles.traffic}>
-            <Traffic trip={trip} />
-            <Label variant="note" tone="muted">
-              Arrive {arrival}
-            </Label>
-          </View>
-        )}
-      </Row>
-    </>
-  );
-}
-
-function Traffic({ trip: { durationSec, usualSec, liveTraffic } }: { trip: Trip }) {
-  if (usualSec === null) {
-    return (
-      <Label variant="note">
-        {liveTraffic === false ? 'No live traffic' : 'Learning your usual time'}
-      </Label>
-    );
-  }
-  const congestion = congestionOf(durationSec, usualSec);
-  return (
-    <Row wrap gap={6}>
-      <Tag text={congestion} tone={CONGESTION_TONES[congestion]} />
-      <Label variant="strong">{delayText(durationSec, usualSec)}</Label>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
-  swap: { flexDirection: 'row', alignItems: 'center', gap: 5 },
-  traffic: { alignItems: 'flex-end', gap: 3, maxWidth: '100%' },
+  swap: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 6 },
 });

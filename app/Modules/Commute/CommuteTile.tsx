@@ -1,20 +1,28 @@
 import { GlanceTile } from '@Components/GlanceTile';
+import { useMomentText } from '@Hooks/useMomentText';
 
-import { delayText, etaMinutes } from './rules';
+import { MODES } from './plan';
+import { etaMinutes } from './rules';
 import { useCommute } from './useCommute';
 
 export function CommuteTile() {
-  const { state, heading } = useCommute();
+  const { state, plan, heading, claims } = useCommute();
+  const momentText = useMomentText();
+  const { icon } = MODES[plan.mode];
   return (
     <GlanceTile state={state}>
-      {(trip) =>
-        trip
-          ? {
-              value: `${etaMinutes(trip.durationSec)} min`,
-              word: trip.usualSec === null ? heading : delayText(trip.durationSec, trip.usualSec),
-            }
-          : { word: 'No route' }
-      }
+      {(trip, { updatedAt }) => {
+        if (!trip) return { icon, word: 'No route' };
+        const minutes = `${etaMinutes(trip.durationSec)} min`;
+        if (!claims) return { icon, value: minutes, tone: 'muted', word: momentText(updatedAt) };
+
+        const { traffic, leaveBy } = claims;
+        const wordTone = traffic.badge?.text === 'Clear' ? undefined : traffic.badge?.tone;
+        if (!leaveBy) return { icon, value: minutes, word: traffic.delay ?? heading, wordTone };
+        const { value, word, tone } = leaveBy;
+        if (tone !== 'commute') return { icon, value, word, tone };
+        return { icon, value, word: (wordTone && traffic.delay) ?? word, wordTone };
+      }}
     </GlanceTile>
   );
 }

@@ -1,1 +1,2 @@
 export { PlacesScreen } from './Places/PlacesScreen';
+export { TripSheet } from './TripSheet';

@@ -5,7 +5,7 @@ import type { BoardModule } from '@Types/boardModule';
 import { CommuteCard } from './CommuteCard';
 import { CommuteTile } from './CommuteTile';
 import { fillDemoCommute } from './demo';
-import { tripSource } from './useCommute';
+import { tripSource } from './tripSource';
 
 declare module '@Types/navigation' {
   interface RouteParams {
@@ -31,7 +31,7 @@ export const commute: BoardModule = {
         .join(', ') || 'Not set',
   },
   Card: CommuteCard,
-  height: (open) => (open ? 170 : 88),
+  height: (open) => (open ? 220 : 88),
   Tile: CommuteTile,
   useSummary() {
     const labels = places.use().map(({ label }) => label);

@@ -12,7 +12,14 @@ import {
   usualSeconds,
 } from './rules';
 
-const usualOf = (samples) => usualSeconds(samples, 'toWork', Date.now());
+const usualOf = (samples) =>
+  usualSeconds(
+    samples.map((sample) => ({ mode: 'drive', ...sample })),
+    'toWork',
+    'drive',
+    Date.now(),
+  );
+const drive = { direction: 'toWork', mode: 'drive', durationSec: 900, liveTraffic: true };
 const moment = (time, days = 0) => Date.parse(at(time, days));
 
 describeInEachZone(() => {
@@ -33,15 +40,23 @@ describeInEachZone(() => {
       [{ weekday: 3 }, false],
       [{ direction: 'toHome' }, false],
       [{ liveTraffic: false }, false],
+      [{ mode: 'bike' }, false],
+      [{ recordedAt: at('06:30') }, false],
+      [{ recordedAt: at('07:00', 7) }, false],
       [{ recordedAt: ago(56 * DAY) }, true],
       [{ recordedAt: ago(56 * DAY + 1) }, false],
     ];
     expect(cases.map(([fields]) => [fields, counts(fields)])).toEqual(cases);
   });
 
+  test('a day of many looks at a jam weighs no more than any other day', () => {
+    const jam = pastTrips(Array(20).fill(3600), { recordedAt: at('07:00', -28) });
+    expect(usualOf([...pastTrips([1800, 1800, 1800]), ...jam])).toBe(1800);
+  });
+
   test("a sample takes the phone's weekday and hour", () => {
-    expect(sampleOf('toWork', 900, true, moment('00:10'))).toMatchObject({ weekday: 2, hour: 0 });
-    expect(sampleOf('toHome', 900, true, moment('23:50'))).toMatchObject({ weekday: 2, hour: 23 });
+    expect(sampleOf(drive, moment('00:10'))).toMatchObject({ weekday: 2, hour: 0 });
+    expect(sampleOf(drive, moment('23:50'))).toMatchObject({ weekday: 2, hour: 23 });
   });
 
   test('the direction turns at noon and midnight, where a swap ends', () => {
