@@ -32,7 +32,7 @@ describe('a page', () => {
   test('shows the name, quote time, price and change', async () => {
     quoteAll({ price: 5432.1, change: -12.3, changePct: -0.2259, unit: 'pts' });
     await openMarkets();
-    expect(page()).toEqual(['S&P 500 at 06:59', '5,432.10', 'pts', '▼ −12.30 (−0.23%)']);
+    expect(page()).toEqual(['S&P 500', '06:59', '5,432.10', '▼ −12.30 (−0.23%)']);
     expect(screen.getByText(/^▼/)).toHaveStyle({ color: THEMES.light.colors.down });
     expect(pageSentence()).toBe('S&P 500, 5,432.10 pts, down 12.30, −0.23%, at 06:59. 1 of 3.');
   });
@@ -42,10 +42,10 @@ describe('a page', () => {
     await openMarkets();
     await tap('markets-dot-1');
     await wait(SECOND);
-    expect(page('EURUSD')).toEqual(['EUR/USD at 06:59', '1.0835', '▲ +0.0012 (+0.11%)']);
+    expect(page('EURUSD')).toEqual(['EUR/USD', '06:59', '1.0835', '▲ +0.0012 (+0.11%)']);
     await tap('markets-dot-2');
     await wait(SECOND);
-    expect(page('GOLD')).toContain('Gold futures at 06:59');
+    expect(page('GOLD')).toContain('futures · 06:59');
   });
 
   test('sets the change and the sparkline against the previous close', async () => {
@@ -59,14 +59,14 @@ describe('a page', () => {
   test('without a baseline shows a price and no change', async () => {
     quoteAll({ price: 49, change: null, changePct: null });
     await openMarkets();
-    expect(page()).toEqual(['S&P 500 at 06:59', '49.00', 'Change unknown']);
+    expect(page()).toEqual(['S&P 500', '06:59', '49.00', 'Change unknown']);
     expect(tile('markets')).toBe('Markets, 49.00, S&P 500');
   });
 
   test('keeps minor units as they are', async () => {
-    quoteAll({ price: 250, unit: 'GBp' });
+    quoteAll({ price: 250, unit: 'pence' });
     await openMarkets();
-    expect(page().slice(1, 3)).toEqual(['250.00', 'GBp']);
+    expect(page().slice(1, 3)).toEqual(['pence · 06:59', '250.00']);
   });
 
   test("on a Sunday shows Friday's change, day and time, without Delayed", async () => {
@@ -78,13 +78,17 @@ describe('a page', () => {
       marketState: 'closed',
       opensAt: at('08:00', 1),
     });
-    await openMarkets();
+    await openMarkets(2);
+    expect(tile('markets')).toBe('Markets, +2.00%, S&P Fri');
     expect(card('markets')).toEqual([
       'Markets',
       'Closed · opens Mon 08:00',
-      'S&P 500 at Fri 16:30',
+      'S&P 500',
+      'Fri 16:30',
       '204.00',
       '▲ +4.00 (+2.00%)',
+      'EUR/USD',
+      '+2.00%',
     ]);
   });
 
@@ -130,6 +134,24 @@ describe('a symbol without a quote', () => {
 
   test('is not called unavailable when its provider fails with nothing cached', async () => {
     answerForSpx({ unavailable: true });
+    await openMarkets();
+    expect(page()).toEqual(['S&P 500', 'No quote right now']);
+    await expectNextPageIsLive();
+  });
+
+  test('offers Retry and shows no time, when there is no quote', async () => {
+    answerForSpx({ unavailable: true });
+    await openMarkets();
+    await setOnline(false);
+    expect(staleCards()).toEqual([]);
+    await setOnline(true);
+    quoteAll({ price: 103 });
+    await tap('Retry');
+    expect(page()).toContain('103.00');
+  });
+
+  test('costs only its own page when its entry cannot be read', async () => {
+    answerForSpx({ price: 5, quotedAt: ago(0), marketState: 'halted' });
     await openMarkets();
     expect(page()).toEqual(['S&P 500', 'No quote right now']);
     await expectNextPageIsLive();
@@ -218,7 +240,7 @@ describe('a changed price', () => {
   test('rolls only its changed digits, unheard by a screen reader, and settles', async () => {
     await changePrice();
     expect(within(wheels()).getAllByText('9', { includeHiddenElements: true })).toHaveLength(1);
-    expect(page()).toEqual(['S&P 500 at 07:00', '102.07', '▲ +2.00 (+2.00%)']);
+    expect(page()).toEqual(['S&P 500', '07:00', '102.07', '▲ +2.00 (+2.00%)']);
     await wait(SECOND);
     expect(wheels()).toBeNull();
   });

@@ -14,14 +14,12 @@ import {
   openSettings,
   perform,
   pullToRefresh,
-  setOnline,
   setWindow,
   tap,
-  texts,
   wait,
 } from './support/app';
-import { backend, callCounts, callsTo, eachSymbol, hang, reply } from './support/backend';
-import { at, CATALOGUE, quote } from './support/data';
+import { backend, callCounts, eachSymbol } from './support/backend';
+import { CATALOGUE, quote } from './support/data';
 import { layOutPager, marketsPosition, swipe } from './support/gestures';
 import { recorded } from './support/phone';
 
@@ -32,11 +30,11 @@ function expectPage(symbol, index, count) {
   expect(marketsPosition()).toEqual({ pages: [symbol], dots });
 }
 
-const DOT_PITCH = 24;
-
 /** In dots from the first. */
-const markerPosition = () =>
-  getAnimatedStyle(screen.getByTestId('page-marker')).transform[0].translateX / DOT_PITCH;
+function markerPosition() {
+  const { transform, width: pitch } = getAnimatedStyle(screen.getByTestId('page-marker'));
+  return transform[0].translateX / pitch;
+}
 
 async function showPage(index) {
   await tap(`markets-dot-${index}`);
@@ -165,68 +163,5 @@ describe('the page stays on its asset', () => {
     await backToBoard();
     expectPage('EURUSD', 1, 2);
     expect(card('markets')).toContain('102.0000');
-  });
-});
-
-describe('the asset sheet', () => {
-  const BASELINES = { '1D': 100, '1M': 80 };
-  const readout = () => texts('asset-readout');
-
-  async function openSheet(history = undefined) {
-    const points = [101, 99, 102].map((price, index) => ({ time: at(`0${index + 4}:00`), price }));
-    backend.answers['/history'] =
-      history ?? (({ symbol, range }) => ({ symbol, range, points, baseline: BASELINES[range] }));
-    await openMarkets(3);
-    await tap('markets-page-SPX');
-  }
-
-  test("shows the day's figures, and the change over each range", async () => {
-    backend.answers['/quotes'] = eachSymbol((symbol) =>
-      quote(symbol, { previousClose: 100, dayLow: 99, dayHigh: 103 }),
-    );
-    await openSheet();
-    expect(texts()).toEqual(
-      expect.arrayContaining(['100.00', '99.00 – 103.00', '1D', '1W', '1M', '6M', '1Y']),
-    );
-    expect(readout()).toEqual(['102.00', '▲ +2.00 (+2.00%) on the day']);
-    await tap('1M');
-    expect(readout()).toEqual(['102.00', '▲ +22.00 (+27.50%) past month']);
-    await tap('1Y');
-    expect(readout()).toEqual(['102.00', 'Change unknown past year']);
-  });
-
-  test('a finger on the chart reads out time and price', async () => {
-    const scrub = () => getByGestureTestId('chart-scrub').handlers;
-    await openSheet();
-    await perform(() => scrub().onBegin({ x: 175 }));
-    expect(readout()).toEqual(['99.00', '▼ −1.00 (−1.00%) 05:00']);
-    await perform(() => scrub().onUpdate({ x: -50 }));
-    expect(readout()).toEqual(['101.00', '▲ +1.00 (+1.00%) 04:00']);
-    await perform(() => scrub().onFinalize({}));
-    expect(readout()).toContain('102.00');
-  });
-
-  test('a tap on another watched asset switches the sheet and the page', async () => {
-    await openSheet();
-    await tap('Gold');
-    expect(callsTo('/history').at(-1).params).toEqual({ symbol: 'GOLD', range: '1D' });
-    expect(screen.getByRole('radio', { name: /Gold/ })).toBeChecked();
-    expect(screen.getByTestId('markets-dot-2', { includeHiddenElements: true })).toBeSelected();
-  });
-
-  test('has its own loading, error and offline states', async () => {
-    await openSheet(hang);
-    expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
-    await wait(10 * SECOND);
-    expect(texts()).toEqual(expect.arrayContaining(['102.00', 'The server is not answering']));
-
-    backend.answers['/history'] = reply(404);
-    await tap('Retry');
-    expect(texts()).toContain('Symbol unavailable');
-
-    await setOnline(false);
-    await tap('1W');
-    expect(texts()).toEqual(expect.arrayContaining(['Updated 07:00', 'No network']));
-    expect(callsTo('/history')).toHaveLength(2);
   });
 });

@@ -17,7 +17,7 @@ test('its board opens offline, as it was left', async () => {
   phone.online = false;
   await launch();
   expect(cardOrder()).toEqual(['markets', 'weather', 'commute', 'news']);
-  expect(card('markets')).toEqual(expect.arrayContaining(['Gold futures at 6:59 AM', '102.00']));
+  expect(card('markets')).toEqual(expect.arrayContaining(['futures · 6:59 AM', '102.00']));
   expect(card('weather')).toEqual(expect.arrayContaining(['45°', 'Updated 7:00 AM']));
   expect(card('news')).toContain('Bridge reopens');
   expect(card('commute')).toContain('25 min');

@@ -1,21 +1,31 @@
 import { GlanceTile } from '@Components/GlanceTile';
 
-import { describeChange, priceText } from './figures';
-import { useQuotes } from './useQuotes';
+import { useQuoteText } from './useQuoteText';
+import { type WatchedAsset, watchlist } from './watchlist';
+import { dayName, shortNameOf } from './wording';
 
 export function MarketsTile() {
-  const { assets, stateOf } = useQuotes();
-  const [first] = assets;
-  if (!first) return <GlanceTile state={{ status: 'needsSetup' }} />;
+  const [first] = watchlist.use();
+  return first ? <AssetTile asset={first} /> : <GlanceTile state={{ status: 'needsSetup' }} />;
+}
+
+/** The first asset's move, and its day or its time unless it is live. */
+function AssetTile({ asset }: { asset: WatchedAsset }) {
+  const { state, moment, text } = useQuoteText(asset);
+  const name = shortNameOf(asset);
   return (
-    <GlanceTile state={stateOf(first.symbol)}>
-      {(quote) => {
-        if (!quote) return { word: first.displayName };
-        const brief = describeChange(quote, first.kind)?.brief;
+    <GlanceTile state={state}>
+      {() => {
+        if (!text) return { word: name };
+        const brief = text.change?.brief;
+        const isLate = text.delayed === 'warning';
+        const when = text.pastDay ? dayName(text.pastDay, moment.now, 'EEE') : isLate && text.time;
         return {
-          value: brief?.text ?? priceText(quote.price, first.kind),
+          value: brief?.text ?? text.price,
           tone: brief?.tone,
-          word: first.displayName,
+          // A tile has room for some eleven letters, and the day must not be the part that is cut.
+          word: when ? `${name.split(' ')[0]?.slice(0, 7)} ${when}` : name,
+          ...(isLate && { tag: 'Delayed', wordTone: 'warning' }),
         };
       }}
     </GlanceTile>

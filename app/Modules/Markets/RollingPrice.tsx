@@ -6,12 +6,16 @@ import { useReducedMotion, withSequence, withTiming } from 'react-native-reanima
 import { TEXT_VARIANTS } from '@Constants/typography';
 import { useTheme } from '@Hooks/useTheme';
 
-import { Figure, SCALE_LIMIT } from './PriceLine';
+import { PriceFigure, type PriceFigureProps, SCALE_LIMIT } from './PriceFigure';
 
 const ROLL_MS = 500;
 
 /** A price whose changed digits roll. At rest it is plain text, because a wheel is ten texts. */
-export function RollingPrice({ text, inView = true }: { text: string; inView?: boolean }) {
+export function RollingPrice({
+  text,
+  fontSize,
+  inView = true,
+}: PriceFigureProps & { inView?: boolean }) {
   const [settled, setSettled] = useState(text);
   const rolls = !useReducedMotion() && inView;
   if (settled !== text && !rolls) setSettled(text);
@@ -21,16 +25,24 @@ export function RollingPrice({ text, inView = true }: { text: string; inView?: b
     return () => clearTimeout(timer);
   }, [settled, text]);
 
-  return settled === text ? <Figure text={text} /> : <Wheels key={text} from={settled} to={text} />;
+  return settled === text ? (
+    <PriceFigure text={text} fontSize={fontSize} />
+  ) : (
+    <Wheels key={text} from={settled} text={text} fontSize={fontSize} />
+  );
 }
 
 /** The new price lies beneath, for layout and screen readers. */
-function Wheels({ from, to }: { from: string; to: string }) {
-  const textStyle = [TEXT_VARIANTS.figure, { color: useTheme().colors.text }];
+function Wheels({ from, text: to, fontSize }: PriceFigureProps & { from: string }) {
+  const textStyle = [
+    TEXT_VARIANTS.figure,
+    !!fontSize && { fontSize },
+    { color: useTheme().colors.text },
+  ];
   const scale = Math.min(useWindowDimensions().fontScale, SCALE_LIMIT.maxFontSizeMultiplier);
   return (
     <>
-      <Figure text={to} unseen />
+      <PriceFigure text={to} fontSize={fontSize} unseen />
       <View aria-hidden testID="rolling-price" style={styles.wheels}>
         {[...to].map((character, index) => {
           const before = from.at(index - to.length) ?? '';
@@ -51,7 +63,7 @@ function Wheels({ from, to }: { from: string; to: string }) {
               }
             />
           ) : (
-            <Figure key={index} text={character} />
+            <PriceFigure key={index} text={character} fontSize={fontSize} />
           );
         })}
       </View>

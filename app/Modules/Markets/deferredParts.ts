@@ -1,3 +1,3 @@
 export { AssetsScreen } from './Assets/AssetsScreen';
-export { AssetSheet } from './AssetSheet';
-export { SwipedPages } from './SwipedPages';
+export { SwipedPages } from './Card/SwipedPages';
+export { AssetSheet } from './Sheet/AssetSheet';

@@ -4,7 +4,8 @@ import { deferred } from '@Components/deferred';
 import type { BoardModule } from '@Types/boardModule';
 import { countText } from '@Utils/lists';
 
-import { MarketsCard } from './MarketsCard';
+import { cardHeight } from './Card/layout';
+import { MarketsCard } from './Card/MarketsCard';
 import { MarketsTile } from './MarketsTile';
 import { watchStarterAssets } from './starterAssets';
 import { quotesSource } from './useQuotes';
@@ -33,7 +34,7 @@ export const markets: BoardModule = {
     },
   },
   Card: MarketsCard,
-  height: (open) => (open ? 120 + 44 * watchlist.get().length : 144),
+  height: (open) => cardHeight(open ? watchlist.get().length : 0),
   Tile: MarketsTile,
   useSummary() {
     const { length } = watchlist.use();

@@ -6,7 +6,7 @@ import { isDelayed, sessionOf } from './rules';
 
 describeInEachZone(() => {
   test('a quote is delayed once it is more than 30 minutes old', () => {
-    const delayed = (age) => isDelayed(quote('SPX', { quotedAt: ago(age) }), Date.now());
+    const delayed = (age) => isDelayed(quote('SPX', { quotedAt: ago(age) }), 'index', Date.now());
     expect([30 * MINUTE, 30 * MINUTE + 1].map(delayed)).toEqual([false, true]);
   });
 
@@ -23,10 +23,15 @@ describeInEachZone(() => {
       ['2026-03-16T00:00+09:00', true],
       ['2026-03-20T10:00+09:00', false],
     ];
-    expect(cases.map(([now]) => [now, isDelayed(quote('N225', inTokyo), Date.parse(now))])).toEqual(
-      cases,
-    );
+    expect(
+      cases.map(([now]) => [now, isDelayed(quote('N225', inTokyo), 'index', Date.parse(now))]),
+    ).toEqual(cases);
   });
+});
+
+test('for a coin, Sunday is a trading day', () => {
+  const old = quote('CRYPTO:BTC-USD', { quotedAt: '2026-03-15T06:00:00Z', utcOffsetMin: 0 });
+  expect(isDelayed(old, 'crypto', Date.parse('2026-03-15T07:00:00Z'))).toBe(true);
 });
 
 test("a market's state holds only until its next change", () => {

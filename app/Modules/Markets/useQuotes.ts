@@ -1,17 +1,22 @@
-import { type QuoteEntry, quotesSchema } from '@morning-board/contract';
+import { type QuoteEntry, quoteEntrySchema } from '@morning-board/contract';
 
 import { MINUTE } from '@Constants/durations';
 import { useModuleState } from '@Hooks/useModuleState';
 import { callBackend, isPartial, readReply } from '@Services/Backend/client';
 import { BackendError } from '@Services/Backend/failure';
 import { storedCache } from '@Services/Engine/cache';
+import { reload } from '@Services/Engine/engine';
 import type { ModuleSource } from '@Types/moduleSource';
 import { allStaleSince } from '@Utils/payloads';
+import { lenientList } from '@Utils/schemas';
 
 import { isQuote, keepLastQuotes, stateOfSymbol, withPreviousClose } from './rules';
 import { watchlist } from './watchlist';
 
-const cache = storedCache({ name: 'markets', version: 1, schema: quotesSchema });
+/** An entry that only a later release can read costs that asset alone. */
+const entriesSchema = lenientList(quoteEntrySchema);
+
+const cache = storedCache({ name: 'markets', version: 1, schema: entriesSchema });
 
 export const quotesSource: ModuleSource<QuoteEntry[]> = {
   name: 'markets',
@@ -20,6 +25,7 @@ export const quotesSource: ModuleSource<QuoteEntry[]> = {
     provider: 'The quote service',
     minInterval: MINUTE,
     staleSince: (saved) => allStaleSince(saved.filter(isQuote)),
+    creditOf: (saved) => saved.find(isQuote)?.credit,
   },
   request() {
     // Sorted, so that a reorder is no reason to load.
@@ -36,18 +42,21 @@ export const quotesSource: ModuleSource<QuoteEntry[]> = {
       async load({ signal, previous }) {
         const params = { symbols: symbols.join() };
         const response = await callBackend({ url: '/quotes', params, signal });
-        const entries = readReply(quotesSchema, response);
+        const entries = readReply(entriesSchema, response);
         if (entries.every((entry) => 'unavailable' in entry))
-          throw new BackendError('providerFailing');
-        const payload = keepLastQuotes(entries.map(withPreviousClose), previous);
+          throw new BackendError(entries.length > 0 ? 'providerFailing' : 'serverSilent');
+        const payload = keepLastQuotes(symbols, entries.map(withPreviousClose), previous);
         return { payload, partial: isPartial(response) };
       },
     };
   },
 };
 
-export function useQuotes() {
-  const assets = watchlist.use();
-  const all = useModuleState(quotesSource);
-  return { assets, all, stateOf: (symbol: string) => stateOfSymbol(all, symbol) };
+const retry = () => reload(quotesSource);
+
+export const useAllQuotes = () => useModuleState(quotesSource);
+
+export function useQuoteStates() {
+  const all = useAllQuotes();
+  return (symbol: string) => stateOfSymbol(all, symbol, retry);
 }

@@ -9,6 +9,7 @@ import { securityOfSymbol } from './securities';
 const indices = INDICES.map(([symbol, displayName, detail, aliases]): Listing => ({
   symbol,
   displayName,
+  shortName: /^(.+) Comp(osite|onent)$/.exec(displayName)?.[1],
   kind: 'index',
   detail,
   aliases: namesIn(aliases),

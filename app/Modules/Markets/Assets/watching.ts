@@ -1,10 +1,14 @@
 import { type Asset, MAX_WATCHED_ASSETS } from '@morning-board/contract';
 
 import { notify } from '@Services/notices';
-import { unwatchAsset, watchAsset, type WatchedAsset, watchlist } from '../watchlist';
+
+import { unwatchAsset, watchAsset, watchlist } from '../watchlist';
 
 export const detailOf = ({ detail, kind }: Asset) =>
   detail ?? (kind === 'commodity' ? 'Futures' : undefined);
+
+export const findIn = <Item extends Asset>(assets: Item[], { symbol }: Asset) =>
+  assets.find((asset) => asset.symbol === symbol);
 
 function add(asset: Asset, position?: number) {
   if (watchAsset(asset, position) === 'full') {
@@ -14,13 +18,10 @@ function add(asset: Asset, position?: number) {
   }
 }
 
-export function removeWithUndo(asset: WatchedAsset) {
-  unwatchAsset(asset);
-  notify(`Removed ${asset.displayName}`, () => add(asset, asset.position));
-}
-
-export function toggleAsset(asset: Asset) {
-  const watched = watchlist.get().find(({ symbol }) => symbol === asset.symbol);
-  if (watched) removeWithUndo(watched);
-  else add(asset);
+/** Undo works from the last removal back, so each position is right again when its turn comes. */
+export function toggleAsset(asset: Asset, position?: number) {
+  const watched = findIn(watchlist.get(), asset);
+  if (!watched) return add(asset, position);
+  unwatchAsset(watched);
+  notify(`Removed ${watched.displayName}`, () => add(watched, watched.position));
 }

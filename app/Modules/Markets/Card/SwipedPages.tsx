@@ -1,24 +1,19 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { PageDots } from '@Components/PageDots';
 import { Pager } from '@Components/Pager';
-import { useColumnWidth } from '@Hooks/useColumnWidth';
-import type { WatchedAsset } from './watchlist';
 
-import { DOTS_HEIGHT, PAGE_HEIGHT, QuotePage, type QuotePageProps } from './QuotePage';
-import { RollingPrice } from './RollingPrice';
+import { RollingPrice } from '../RollingPrice';
+import type { WatchedAsset } from '../watchlist';
+import { type PagesProps, useDots } from './AssetPager';
+import { PAGE_HEIGHT } from './layout';
+import { QuotePage } from './QuotePage';
 
 const symbolOf = ({ symbol }: WatchedAsset) => symbol;
 
-export interface SwipedPagesProps extends Pick<QuotePageProps, 'onOpen' | 'onTurn'> {
-  assets: WatchedAsset[];
-  index: number;
-  showPage: (index: number) => void;
-}
-
-/** Pages lie on top of each other, so the pager takes the height of the tallest. */
+/** Pages lie on top of each other, so with large text the pager takes the height of the tallest. */
 function useTallestPage() {
   const [heights, setHeights] = useState<Record<string, number>>({});
   const onHeight = useCallback(({ symbol }: WatchedAsset, height: number) => {
@@ -29,7 +24,10 @@ function useTallestPage() {
   return { height: Math.max(PAGE_HEIGHT, ...Object.values(heights)), onHeight };
 }
 
-export function SwipedPages({ assets, index, showPage, onOpen, onTurn }: SwipedPagesProps) {
+export function SwipedPages(props: PagesProps) {
+  const { assets, index, width, showPage, onOpen, onTurn } = props;
+  const count = assets.length;
+  const dots = useDots(props);
   const progress = useSharedValue(index);
   const { height, onHeight } = useTallestPage();
   // In a ref, so that turning a page renders none of them again.
@@ -47,15 +45,12 @@ export function SwipedPages({ assets, index, showPage, onOpen, onTurn }: SwipedP
   const renderPage = useCallback(
     (asset: WatchedAsset) => (
       <QuotePage
-        asset={asset}
         onOpen={openIfAtRest}
-        onTurn={onTurn}
-        onHeight={onHeight}
         Price={RollingPrice}
-        isInView={isInView}
+        {...{ asset, count, width, onTurn, onHeight, isInView }}
       />
     ),
-    [openIfAtRest, onTurn, onHeight, isInView],
+    [count, width, openIfAtRest, onTurn, onHeight, isInView],
   );
 
   return (
@@ -63,27 +58,12 @@ export function SwipedPages({ assets, index, showPage, onOpen, onTurn }: SwipedP
       <Pager
         pages={assets}
         keyOf={symbolOf}
-        renderPage={renderPage}
-        index={index}
         onIndexChange={showPage}
-        progress={progress}
-        width={useColumnWidth()}
-        height={height}
+        {...{ renderPage, index, progress, width, height }}
       />
-      <View style={styles.dots}>
-        <PageDots
-          name="markets"
-          labels={assets.map(({ displayName }) => displayName)}
-          index={index}
-          progress={progress}
-          onSelect={showPage}
-        />
+      <View style={dots.style}>
+        <PageDots {...dots.row} progress={progress} />
       </View>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // The dots' targets reach into the card's padding and the page above.
-  dots: { height: DOTS_HEIGHT, justifyContent: 'center', top: 4 },
-});

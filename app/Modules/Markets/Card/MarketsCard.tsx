@@ -1,0 +1,122 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { PillButton } from '@Components/Buttons';
+import { CardFrame } from '@Components/CardFrame';
+import { deferred } from '@Components/deferred';
+import { Prompt } from '@Components/Prompt';
+import { CARD_PADDING } from '@Constants/metrics';
+import { useModuleSlot } from '@Contexts/moduleSlot';
+import { announce } from '@Services/Device/announce';
+import { goTo } from '@Services/navigator';
+import { openSheet } from '@Services/sheets';
+
+import { QuoteRow } from '../QuoteRow';
+import { SessionNote } from '../SessionNote';
+import { watchStarterAssets } from '../starterAssets';
+import { useAllQuotes, useQuoteStates } from '../useQuotes';
+import { useMoment } from '../useQuoteText';
+import { type WatchedAsset, watchlist } from '../watchlist';
+import { describeState, joined, spokenMove, spokenQuote } from '../wording';
+import { AssetPager } from './AssetPager';
+import { CLOSED_HEIGHT } from './layout';
+import { MoveStrip } from './MoveStrip';
+
+const AssetSheet = deferred('AssetSheet');
+
+/** The page follows its asset through a reorder, and falls to a neighbour when it is removed. */
+function usePages(assets: WatchedAsset[]) {
+  const symbols = assets.map(({ symbol }) => symbol);
+  const [page, setPage] = useState({ symbol: symbols[0], index: 0 });
+  const found = symbols.indexOf(page.symbol ?? '');
+  const index = found >= 0 ? found : Math.max(0, Math.min(page.index, symbols.length - 1));
+  if (page.index !== index || page.symbol !== symbols[index])
+    setPage({ symbol: symbols[index], index });
+
+  const showPage = useCallback(
+    (next: number) => setPage({ symbol: watchlist.get()[next]?.symbol, index: next }),
+    [],
+  );
+  const onTurn = useCallback(
+    (target: number) => {
+      const asset = assets[target];
+      if (!asset) return;
+      showPage(target);
+      announce(`${asset.displayName}, ${target + 1} of ${assets.length}`);
+    },
+    [assets, showPage],
+  );
+  const onOpen = useCallback(
+    ({ symbol, position }: WatchedAsset) => {
+      showPage(position);
+      openSheet('Asset details', <AssetSheet symbol={symbol} onSwitch={showPage} />);
+    },
+    [showPage],
+  );
+  return { assets, index, showPage, onTurn, onOpen };
+}
+
+const Setup = () => (
+  <Prompt message="Start with S&P 500, EUR/USD and Gold">
+    <PillButton testID="markets-starter" title="Add these" onPress={watchStarterAssets} />
+    <PillButton kind="quiet" title="Choose assets" onPress={() => goTo('Assets')} />
+  </Prompt>
+);
+
+export function MarketsCard() {
+  const { width, open } = useModuleSlot();
+  const pages = usePages(watchlist.use());
+  const { assets, index, onTurn, onOpen } = pages;
+  // The strip's turn comes between frames, so that it never stalls a swipe.
+  const stripIndex = useDeferredValue(index);
+  const all = useAllQuotes();
+  const stateOf = useQuoteStates();
+  const moment = useMoment();
+
+  const [first, ...others] = assets;
+  const current = assets[index];
+  const shown = stateOf(current?.symbol ?? '');
+  const text = current && describeState(current, shown, moment);
+  // A page without a quote has no age to show, and must not hide the other pages.
+  const state = text ? shown : 'payload' in all ? { ...all, status: 'ready' as const } : all;
+  const spoken = () =>
+    joined(
+      [
+        first && spokenQuote(first, stateOf(first.symbol), moment),
+        ...others.map((asset) => spokenMove(asset, stateOf(asset.symbol), moment)),
+      ],
+      '; ',
+    );
+
+  return (
+    <CardFrame<unknown>
+      state={state}
+      height={CLOSED_HEIGHT}
+      note={text?.isOpen ? <SessionNote text={text} /> : text?.session}
+      spoken={spoken}
+      setup={<Setup />}
+    >
+      {() => (
+        <>
+          <AssetPager {...pages} width={width} />
+          {open ? (
+            <View style={styles.list}>
+              {assets.map((asset) => (
+                <QuoteRow
+                  key={asset.symbol}
+                  asset={asset}
+                  width={width - 2 * CARD_PADDING}
+                  onPress={onOpen}
+                />
+              ))}
+            </View>
+          ) : (
+            <MoveStrip assets={assets} index={stripIndex} onTurn={onTurn} />
+          )}
+        </>
+      )}
+    </CardFrame>
+  );
+}
+
+const styles = StyleSheet.create({ list: { marginTop: 6, marginBottom: -5 } });

@@ -1,0 +1,118 @@
+import { memo } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { Icon } from '@Components/Icon';
+import { Label } from '@Components/Label';
+import { Touchable } from '@Components/Touchable';
+import { CARD_PADDING, TOUCH_TARGET } from '@Constants/metrics';
+import { themedStyles } from '@Hooks/useTheme';
+
+import { dayFiguresOf } from '../dayFigures';
+import { useQuoteText } from '../useQuoteText';
+import type { WatchedAsset } from '../watchlist';
+import { shortNameOf, spokenMove } from '../wording';
+import { STRIP_OVERHANG } from './layout';
+
+const MAX_NAME_LENGTH = 16;
+/** The targets begin this far above the rule. */
+const ABOVE_RULE = 6;
+const ITEM_PADDING = 7;
+
+interface MoveStripProps {
+  assets: WatchedAsset[];
+  index: number;
+  onTurn: (index: number) => void;
+}
+
+/** The other assets' moves, in one line that scrolls when they are many. */
+export const MoveStrip = memo(function MoveStrip({ assets, index, onTurn }: MoveStripProps) {
+  const styles = useStyles();
+  const [only] = assets.length === 1 ? assets : [];
+  return (
+    <View style={styles.strip}>
+      <View style={styles.rule} />
+      <ScrollView
+        testID="markets-strip"
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.items}
+      >
+        {only ? (
+          <DayFigures asset={only} />
+        ) : (
+          assets
+            .filter(({ position }) => position !== index)
+            .map((asset) => <Move key={asset.symbol} asset={asset} onTurn={onTurn} />)
+        )}
+      </ScrollView>
+    </View>
+  );
+});
+
+const Move = memo(function Move({
+  asset,
+  onTurn,
+}: { asset: WatchedAsset } & Pick<MoveStripProps, 'onTurn'>) {
+  const styles = useStyles();
+  const { state, moment, text } = useQuoteText(asset);
+  const brief = text?.change?.brief;
+  const name = shortNameOf(asset);
+  const isLate = text && (text.stale || text.delayed === 'warning');
+  return (
+    <Touchable
+      testID={`markets-move-${asset.symbol}`}
+      aria-label={spokenMove(asset, state, moment)}
+      onPress={() => onTurn(asset.position)}
+      style={styles.item}
+    >
+      <Label variant="line" style={styles.words}>
+        {name.length > MAX_NAME_LENGTH ? `${name.slice(0, MAX_NAME_LENGTH - 1).trimEnd()}…` : name}
+      </Label>
+      <Label variant="cardTitle" tone={brief?.tone ?? 'muted'} style={styles.words}>
+        {brief?.text ?? '–'}
+      </Label>
+      {isLate && <Icon name="time-outline" size={11} tone="warning" />}
+    </Touchable>
+  );
+});
+
+/** With no other asset, the line tells more of the one. */
+function DayFigures({ asset }: { asset: WatchedAsset }) {
+  const styles = useStyles();
+  return dayFiguresOf(useQuoteText(asset).text?.quote, asset.kind).map(({ brief, figure }) => (
+    <View key={brief} accessible style={styles.item}>
+      <Label variant="fine" tone="muted">
+        {brief}
+      </Label>
+      <Label variant="line" style={styles.words}>
+        {figure}
+      </Label>
+    </View>
+  ));
+}
+
+const useStyles = themedStyles((colors) => ({
+  strip: { marginHorizontal: -CARD_PADDING, marginBottom: -STRIP_OVERHANG },
+  rule: {
+    position: 'absolute',
+    top: ABOVE_RULE,
+    left: CARD_PADDING,
+    right: CARD_PADDING,
+    height: 1,
+    backgroundColor: colors.line,
+  },
+  items: {
+    flexGrow: 1,
+    minHeight: TOUCH_TARGET,
+    justifyContent: 'space-between',
+    paddingHorizontal: CARD_PADDING - ITEM_PADDING,
+  },
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    paddingTop: ABOVE_RULE - 2,
+    paddingHorizontal: ITEM_PADDING,
+  },
+  words: { fontSize: 12.5, lineHeight: 16 },
+}));

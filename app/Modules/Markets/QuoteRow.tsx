@@ -1,0 +1,112 @@
+import { memo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Chart } from '@Components/Chart';
+import { Icon } from '@Components/Icon';
+import { Label } from '@Components/Label';
+import { Row } from '@Components/Row';
+import { Tag } from '@Components/Tag';
+import { Touchable } from '@Components/Touchable';
+import { themedStyles } from '@Hooks/useTheme';
+
+import { useQuoteText } from './useQuoteText';
+import type { WatchedAsset } from './watchlist';
+import { absenceText, joined, type QuoteText, spokenQuote } from './wording';
+
+const SPARK = { width: 56, height: 26 };
+/** What the name, price and change need at normal text size. */
+const WORDS_WIDTH = 280;
+const CURRENCY_CODE = /^[A-Z]{3}$/;
+
+interface QuoteRowProps {
+  asset: WatchedAsset;
+  width: number;
+  /** Makes the row one of a set of radio buttons. */
+  chosen?: boolean;
+  onPress: (asset: WatchedAsset) => void;
+}
+
+/** One asset in a list: name, sparkline, price and change. */
+export const QuoteRow = memo(function QuoteRow({ asset, width, chosen, onPress }: QuoteRowProps) {
+  const styles = useStyles();
+  const { state, moment, text } = useQuoteText(asset);
+  const { fontScale } = useWindowDimensions();
+  const brief = text?.change?.brief;
+  const hasRoom = width - WORDS_WIDTH * fontScale >= SPARK.width;
+  return (
+    <Touchable
+      testID={`markets-row-${asset.symbol}`}
+      {...(chosen !== undefined && { role: 'radio', 'aria-checked': chosen })}
+      aria-label={spokenQuote(asset, state, moment)}
+      onPress={() => onPress(asset)}
+      style={[styles.row, fontScale > 1 && styles.wraps]}
+    >
+      <View style={[styles.name, fontScale > 1 && styles.ownLine]}>
+        <Label
+          variant="answer"
+          tone={chosen ? 'link' : 'text'}
+          numberOfLines={fontScale > 1 ? undefined : 1}
+        >
+          {asset.displayName}
+        </Label>
+        {text && <Caveats text={text} />}
+      </View>
+      {text ? (
+        <>
+          {hasRoom && text.quote.spark && (
+            <Chart
+              values={text.quote.spark}
+              baseline={text.quote.previousClose}
+              tone={text.change?.tone ?? 'muted'}
+              {...SPARK}
+            />
+          )}
+          <Label variant="line" style={[styles.figure, styles.price]}>
+            {text.price}
+          </Label>
+          <Label variant="cardTitle" tone={brief?.tone ?? 'muted'} style={styles.figure}>
+            {brief ? brief.arrow + brief.text : '–'}
+          </Label>
+        </>
+      ) : (
+        <Label variant="fine" tone="muted">
+          {absenceText(state)}
+        </Label>
+      )}
+    </Touchable>
+  );
+});
+
+/** What the figures alone would hide: an unusual unit, or that they are not live. */
+function Caveats({ text: { unit = '', time, delayed, pastDay, stale } }: { text: QuoteText }) {
+  const words = joined(
+    [!CURRENCY_CODE.test(unit) && unit, (delayed ?? pastDay ?? stale) && time],
+    ' · ',
+  );
+  if (!words) return null;
+  return (
+    <Row wrap gap={4}>
+      {stale && <Icon name="time-outline" size={12} tone="warning" />}
+      <Label variant="fine" tone="muted">
+        {words}
+      </Label>
+      {delayed && <Tag text="Delayed" tone={delayed} />}
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: 6,
+    paddingVertical: 3,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+  wraps: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  name: { flex: 1 },
+  ownLine: { flexBasis: '100%' },
+  figure: { minWidth: 66, textAlign: 'right' },
+  price: { minWidth: 74, fontSize: 13.5 },
+}));
