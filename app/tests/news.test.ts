@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { HOUR, MINUTE, SECOND } from '@Constants/durations';
 
 import {
+  backToBoard,
   card,
   leaveFor,
   openBoard,
@@ -52,6 +53,42 @@ describe('the card', () => {
     expect(card('news')).toContain(NOTHING_FRESH);
     await tap('Choose sources');
     expect(texts()).toContain('Categories');
+  });
+
+  test('that nothing is fresh is said only when every feed answered', async () => {
+    backend.answers['/news'] = reply(200, [headline('Old', { publishedAt: ago(30 * HOUR) })], {
+      'x-failed': '1',
+    });
+    await openNews();
+    expect(card('news')).toEqual([
+      'News',
+      'Offline — no data yet',
+      'A news source is not answering',
+      'Retry',
+    ]);
+    backend.answers['/news'] = [];
+    await wait(6 * SECOND);
+    expect(card('news')).toContain(NOTHING_FRESH);
+  });
+
+  test('a change of sources offline keeps the saved headlines that still match', async () => {
+    backend.answers['/news'] = ['daily', 'post'].map((sourceId) =>
+      headline(`From ${sourceId}`, { sourceId }),
+    );
+    const shown = () => card('news').filter((text) => /^From|^Offline|^No /.test(text));
+    await openNews();
+    await openSettings('News sources');
+    await setOnline(false);
+    for (const [choice, expected] of [
+      ['Technology', ['From daily', 'From post']],
+      ['Sample Post', ['From daily']],
+      ['World', ['Offline — no data yet', 'No network']],
+    ]) {
+      await tap(choice);
+      await backToBoard();
+      expect(shown()).toEqual(expected);
+      await openSettings('News sources');
+    }
   });
 
   test('an item without a readable date is never shown as new', async () => {

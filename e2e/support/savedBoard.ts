@@ -26,6 +26,7 @@ export async function openSavedBoard(page: Page, url: string, entries: object = 
     preferences: { onboardingDone: true, tempUnit: 'C', clock: 'h24' },
     places: PLACES,
     assets: ASSETS,
+    arrangingHint: true,
     ...entries,
   };
   await page.goto(`${url}/health`);

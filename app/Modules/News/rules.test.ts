@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { DAY, HOUR, MINUTE } from '@Constants/durations';
 
 import { ago, headline } from '../../tests/support/data';
@@ -55,4 +57,51 @@ test('repeats do not use up the eight rows', () => {
   expect(fairMix(freshHeadlines([...stories, ...stories], Date.now()), 8)).toEqual(
     stories.slice(0, 8),
   );
+});
+
+describe('the mix', () => {
+  const story = (category, sourceName, minutes) =>
+    aged(`${sourceName} ${minutes}`, minutes * MINUTE, { category, sourceName });
+  const mix = (headlines, count) => fairMix(freshHeadlines(headlines, Date.now()), count);
+
+  test('a busy feed crowds out no category and no other source', () => {
+    const headlines = [
+      ...[1, 2, 3, 4, 5, 6, 7, 8].map((minutes) => story('world', 'Busy', minutes)),
+      story('world', 'Calm', 300),
+      ...['sports', 'economy', 'technology'].flatMap((name, index) =>
+        [100, 200].map((minutes) => story(name, name, minutes + index)),
+      ),
+    ];
+    expect(mix(headlines, 3).map(({ title }) => title)).toEqual([
+      'Busy 1',
+      'sports 100',
+      'economy 101',
+    ]);
+    expect(
+      mix(headlines, 8)
+        .map(({ sourceName }) => sourceName)
+        .join(' '),
+    ).toBe('Busy sports economy technology sports economy technology Calm');
+  });
+
+  test('is newest first, keeps the closed three when opened, and skips no category', () => {
+    const anyStory = fc.tuple(fc.constantFrom('a', 'b', 'c', 'd', 'e'), fc.nat(2), fc.nat(1400));
+    fc.assert(
+      fc.property(fc.array(anyStory, { maxLength: 40, size: 'max' }), (stories) => {
+        const all = stories.map(([category, source, minutes]) =>
+          story(category, category + source, minutes),
+        );
+        const [closed, open] = [mix(all, 3), mix(all, 8)];
+        const categories = (list) => new Set(list.map(({ category }) => category)).size;
+        const times = open.map(({ publishedAt }) => publishedAt);
+        expect(times).toEqual(times.toSorted().reverse());
+        expect(open).toEqual(expect.arrayContaining(closed));
+        expect([categories(closed), categories(open)]).toEqual([
+          Math.min(3, categories(all)),
+          categories(all),
+        ]);
+      }),
+      { seed: 12 },
+    );
+  });
 });

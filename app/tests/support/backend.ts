@@ -86,7 +86,15 @@ axios.defaults.adapter = (config) => {
   if (!phone.online) return dropConnection();
   const { baseURL, url, params, data, signal, timeout } = config;
   const method = config.method.toUpperCase();
-  const request = { baseURL, method, url, params, body: data && JSON.parse(data), signal };
+  const request = {
+    baseURL,
+    method,
+    url,
+    params,
+    body: data && JSON.parse(data),
+    signal,
+    sentAt: Date.now(),
+  };
   backend.requests.push(request);
 
   // A cancelled request still gets its reply, as one that was already on its way would.

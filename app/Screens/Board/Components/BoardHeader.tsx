@@ -25,7 +25,7 @@ interface BoardHeaderProps {
 
 export function BoardHeader({ modules, refreshing, onRefresh }: BoardHeaderProps) {
   return (
-    <Row gap={0} style={styles.header}>
+    <Row gap={0} testID="board-header" style={styles.header}>
       <View style={styles.date}>
         <Label variant="title" role="heading" maxFontSizeMultiplier={1.2} style={styles.title}>
           {dateText(useNow(), 'long')}
