@@ -61,7 +61,7 @@ export function ExpandControl({ note }: { note: ReactNode }) {
       style={styles.expand}
     >
       {typeof note === 'string' ? (
-        <Label variant="fine" tone="muted" numberOfLines={1} style={styles.note}>
+        <Label variant="fine" tone="muted" style={styles.note}>
           {note}
         </Label>
       ) : (
@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     gap: 4,
     paddingRight: CARD_PADDING - 2,
   },
-  note: { flexShrink: 1, maxWidth: 200 },
+  note: { flexShrink: 1 },
 });

@@ -27,6 +27,10 @@ interface Glance {
 export const TILE_SCALE_LIMIT = 1.3;
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TILE_SCALE_LIMIT };
 
+/** A browser cannot shrink text to fit. */
+const sizeFor = (value = '') =>
+  value.length > 9 ? styles.veryLong : value.length > 7 && styles.long;
+
 const WITHOUT_DATA = { needsSetup: 'Set up', loading: 'Loading', error: 'No data' };
 
 interface GlanceTileProps<Payload> {
@@ -57,7 +61,7 @@ export function GlanceTile<Payload>({ state, children }: GlanceTileProps<Payload
           variant="answer"
           tone={value ? tone : 'muted'}
           {...ONE_LINE}
-          style={[styles.line, value !== undefined && value.length > 7 && styles.longValue]}
+          style={[styles.line, sizeFor(value)]}
         >
           {value ?? '–'}
         </Label>
@@ -88,7 +92,8 @@ const styles = StyleSheet.create({
   figure: { alignItems: 'center', gap: 2, maxWidth: '100%' },
   beside: { flexDirection: 'row', gap: 4 },
   line: { flexShrink: 1, maxWidth: '100%' },
-  longValue: { fontSize: 13 },
+  long: { fontSize: 13 },
+  veryLong: { fontSize: 11 },
   word: { fontSize: 11.5 },
   staleMark: { position: 'absolute', top: 4, right: 5 },
 });

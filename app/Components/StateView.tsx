@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { ModuleState, WithData } from '@Types/moduleState';
 
 import { PillButton } from './Buttons';
-import { Label } from './Label';
-import { Row } from './Row';
+import { CardPrompt } from './CardPrompt';
 import { Skeleton } from './Skeleton';
 
 export interface StateViewProps<Payload> {
@@ -24,24 +22,11 @@ export function StateView<Payload>({ state, height, setup, children }: StateView
       return <Skeleton height={height} />;
     case 'error':
       return (
-        <Row wrap style={styles.failure}>
-          <View style={styles.words}>
-            <Label variant="answer">{state.message}</Label>
-            {!!state.cause && (
-              <Label variant="fine" tone="muted">
-                {state.cause}
-              </Label>
-            )}
-          </View>
+        <CardPrompt message={state.message} detail={state.cause}>
           {state.retry && <PillButton kind="quiet" title="Retry" onPress={state.retry} />}
-        </Row>
+        </CardPrompt>
       );
     default:
       return children?.(state.payload, state);
   }
 }
-
-const styles = StyleSheet.create({
-  failure: { flexGrow: 1, alignContent: 'center' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 1 },
-});

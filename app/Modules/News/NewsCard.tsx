@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
+import { CardPrompt } from '@Components/CardPrompt';
 import { Label } from '@Components/Label';
-import { Prompt } from '@Components/Prompt';
 import { Touchable } from '@Components/Touchable';
 import { TEXT_VARIANTS } from '@Constants/typography';
 import { useModuleSlot } from '@Contexts/moduleSlot';
@@ -60,9 +60,9 @@ export function NewsCard() {
             />
           ))
         ) : (
-          <Prompt message={NOTHING_FRESH}>
+          <CardPrompt message={NOTHING_FRESH}>
             <PillButton kind="quiet" title="Choose sources" onPress={() => goTo('NewsSources')} />
-          </Prompt>
+          </CardPrompt>
         )
       }
     </CardFrame>
