@@ -77,6 +77,8 @@ const config: ExpoConfig = {
     './plugins/withLocalNotificationsOnly.ts',
     './plugins/withoutBackups.ts',
     './plugins/withoutReleaseCleartext.ts',
+    // Built with the iOS 27 SDK, an app without scenes stops at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@maplibre/maplibre-react-native',
     // The app is in English only, and a mirrored layout would misplace the towns on the map.
     ['expo-localization', { supportsRTL: false }],
@@ -97,7 +99,8 @@ const config: ExpoConfig = {
           'Morning Board uses your location for the weather, and to set a place when you ask.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and Apple refuses an upload without this text.
+        motionUsagePermission: 'Morning Board does not use motion data and never asks for it.',
       },
     ],
     [

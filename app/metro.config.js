@@ -1,6 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
+const { withBackend } = require('./devBackend');
+
 const config = getDefaultConfig(__dirname);
+
+config.server.enhanceMiddleware = withBackend;
 
 config.resolver.assetExts.push('pmtiles');
 

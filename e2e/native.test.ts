@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import {
   cpSync,
   existsSync,
@@ -16,6 +17,9 @@ import { after, before, describe, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
 
+import { startServer } from '../server/support/server';
+import { freePort } from './support/freePort';
+
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const APP = join(ROOT, 'app');
 
@@ -26,11 +30,9 @@ const { default: plist } = require('@expo/plist');
 const scratch = mkdtempSync(join(tmpdir(), 'morning-board-native-'));
 after(() => rmSync(scratch, { recursive: true }));
 
-const expo = (cwd, ...args) =>
-  promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
-    cwd,
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+const CLI = require.resolve('expo/bin/cli');
+const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const expo = (cwd, ...args) => promisify(execFile)(process.execPath, [CLI, ...args], { cwd, env });
 
 describe('the generated native projects', () => {
   const project = join(scratch, 'app');
@@ -100,6 +102,11 @@ describe('the generated native projects', () => {
     assert.equal(application.$['android:networkSecurityConfig'], undefined);
   });
 
+  test('an Android debug build may reach the development server in the clear', async () => {
+    const debug = await XML.parseXMLAsync(read('android/app/src/debug/AndroidManifest.xml'));
+    assert.equal(debug.manifest.application[0].$['android:usesCleartextTraffic'], 'true');
+  });
+
   test('Android neither backs up the data nor moves it to a new phone', async () => {
     assert.equal(application.$['android:allowBackup'], 'false');
     const resource = application.$['android:dataExtractionRules'].replace('@', 'res/');
@@ -110,16 +117,34 @@ describe('the generated native projects', () => {
     }
   });
 
-  test('iOS can ask for location only while in use, and has the texts that the calendar needs', () => {
+  test('iOS can ask for location only while in use, and has the texts that its libraries need', () => {
     const usages = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
     assert.deepEqual(usages.sort(), [
       'NSCalendarsFullAccessUsageDescription',
       'NSCalendarsUsageDescription',
       'NSLocalNetworkUsageDescription', // expo-dev-client removes it from release builds
       'NSLocationWhenInUseUsageDescription',
+      'NSMotionUsageDescription', // Apple demands it of any app that links Core Motion
       'NSRemindersFullAccessUsageDescription',
       'NSRemindersUsageDescription',
     ]);
+    assert.match(info.NSMotionUsageDescription, /does not use motion data/);
+  });
+
+  test('iOS starts through a scene, whose delegate Expo ships', () => {
+    const [scene] =
+      info.UIApplicationSceneManifest.UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    const shipped = join(ROOT, 'node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift');
+    assert.ok(readFileSync(shipped, 'utf8').includes(`@objc(${scene.UISceneDelegateClassName})`));
+
+    const delegate = read('ios/MorningBoard/AppDelegate.swift');
+    assert.match(delegate, /class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(delegate, /UIWindow\(frame|startReactNative/);
+  });
+
+  test('Reanimated is a release that keeps finished animations after a pause', () => {
+    const { version } = require('react-native-reanimated/package.json');
+    assert.ok(version.localeCompare('4.5.5', 'en', { numeric: true }) >= 0, version);
   });
 
   test('iOS has no background mode and no push entitlement', () => {
@@ -141,7 +166,7 @@ describe('the generated native projects', () => {
   test("iOS leaves MMKV's folder out of backups, before the app starts", () => {
     assert.match(
       read('ios/MorningBoard/AppDelegate.swift'),
-      /"mmkv".*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+      /"mmkv".*isExcludedFromBackup = true.*setResourceValues.*reactNativeFactory = factory/s,
     );
   });
 
@@ -177,4 +202,31 @@ describe('the phone bundles', () => {
       assert.ok(assets.some(({ ext }) => ext === 'pmtiles'));
     });
   }
+});
+
+test('the development server passes a debug build to the backend', async (t) => {
+  const backend = await startServer({ flags: ['--demo'] });
+  t.after(() => backend.stop('SIGKILL'));
+  const port = await freePort();
+  const metro = spawn(process.execPath, [CLI, 'start', '--localhost', '--port', String(port)], {
+    cwd: APP,
+    // Unless headless, it downloads its debugger.
+    env: { ...env, CI: '1', EXPO_UNSTABLE_HEADLESS: '1', BACKEND_PORT: String(backend.port) },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  t.after(() => metro.kill('SIGKILL'));
+  let output = '';
+  while (!output.includes('Waiting on')) output += await once(metro.stdout, 'data');
+
+  const ask = (path, init) => fetch(`http://localhost:${port}${path}`, init);
+  const assets = await ask('/backend/assets?q=gold');
+  assert.equal((await assets.json())[0].symbol, 'GOLD');
+  assert.equal(assets.headers.get('x-sample-data'), '1');
+  assert.equal((await ask('/backend/weather?lat=north')).status, 400);
+  assert.equal((await ask('/backend/push/devices', { method: 'POST' })).status, 201);
+
+  await backend.stop('SIGKILL');
+  const unanswered = await ask('/backend/health');
+  assert.equal(unanswered.status, 503);
+  assert.match((await unanswered.json()).message, /Run npm start/);
 });
