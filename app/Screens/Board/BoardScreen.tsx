@@ -1,11 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { AccessibilityInfo, RefreshControl, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Banner } from '@Components/Banner';
 import { PillButton } from '@Components/Buttons';
 import { Prompt } from '@Components/Prompt';
+import { PullToRefresh } from '@Components/PullToRefresh';
 import type { DragListHandle } from '@Components/Reorder/DragList';
 import { Screen } from '@Components/Screen';
 import { CARD_GAP, GUTTER } from '@Constants/metrics';
@@ -80,7 +81,7 @@ export function BoardScreen() {
           renderCard={renderCard}
           contentStyle={{ paddingHorizontal: GUTTER, paddingBottom: bottom }}
           refreshControl={
-            <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={muted} />
+            <PullToRefresh refreshing={refreshing} onRefresh={refresh} tintColor={muted} />
           }
           header={
             <View {...measured.track('banners')} collapsable={false}>
