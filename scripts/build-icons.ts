@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { Resvg } from '@resvg/resvg-js';
 
 const IMAGES = new URL('../app/Assets/Images/', import.meta.url);
+const WEB = '../../public/icons';
 const INDIGO = '#405DF0';
 
 const mark = readFileSync(new URL('mark.svg', IMAGES), 'utf8');
@@ -21,6 +22,11 @@ const icons = [
   { file: 'notification-icon.png', width: 96, drawing: scaled(whiteMark, 1.4) },
   { file: 'splash.png', width: 512, drawing: tile(230) + mark },
   { file: 'favicon.png', width: 96, drawing: tile(230) + scaled(mark, 1.15) },
+  { file: `${WEB}/rounded-192.png`, width: 192, drawing: tile(230) + mark },
+  { file: `${WEB}/rounded-512.png`, width: 512, drawing: tile(230) + mark },
+  // A mask may crop this one to a circle of 80% of its width.
+  { file: `${WEB}/maskable-512.png`, width: 512, drawing: tile(0) + scaled(mark, 0.85) },
+  { file: `${WEB}/apple-180.png`, width: 180, drawing: tile(0) + mark },
 ];
 
 for (const { file, width, drawing } of icons) {

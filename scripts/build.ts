@@ -15,10 +15,11 @@ import { join, relative, sep } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 
+import { buildServiceWorker } from './web/serviceWorker';
+
 const ROOT = join(import.meta.dirname, '..');
 const WEB = join(ROOT, 'dist/web');
 const STAMP = join(ROOT, 'dist/.sources');
-const MAP_WORKER = 'maplibre-gl-worker.mjs';
 const GENERATED = /^(node_modules|\.expo|ios|android|dist)$/;
 
 const filesUnder = (folder: string): string[] =>
@@ -53,21 +54,24 @@ const run = (command: string, folder: string) =>
     },
   });
 
-/** Preloads the fonts, and leaves the code that only deferred parts share for them to load. */
-function tunePage() {
+function preloadFonts() {
   const page = join(WEB, 'index.html');
   const links = readdirSync(WEB, { recursive: true, encoding: 'utf8' })
     .filter((path) => path.endsWith('.ttf'))
     .map(
       (path) => `<link rel="preload" as="font" crossorigin href="/${path.replaceAll(sep, '/')}">`,
     );
-  const html = readFileSync(page, 'utf8')
-    .replace('</head>', `${links.join('')}</head>`)
-    .replace(
-      /<script src="([^"]*__common[^"]*)" defer><\/script>/,
-      '<link id="shared-code" rel="prefetch" href="$1">',
-    );
-  writeFileSync(page, html);
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+}
+
+/** Metro cannot bundle it. */
+function copyMapWorker() {
+  const library = join(ROOT, 'node_modules/maplibre-gl');
+  const { version } = JSON.parse(readFileSync(join(library, 'package.json'), 'utf8'));
+  copyFileSync(
+    join(library, 'dist/maplibre-gl-worker.mjs'),
+    join(WEB, `assets/maplibre-gl-worker-${version}.mjs`),
+  );
 }
 
 async function precompress(path: string) {
@@ -84,9 +88,9 @@ const upToDate = existsSync(STAMP) && readFileSync(STAMP, 'utf8') === sources;
 if (!upToDate || !process.argv.includes('--if-needed')) {
   rmSync(STAMP, { force: true });
   run('npx expo export --platform web --output-dir ../dist/web', 'app');
-  tunePage();
-  // Metro cannot bundle a worker.
-  copyFileSync(join(ROOT, 'node_modules/maplibre-gl/dist', MAP_WORKER), join(WEB, MAP_WORKER));
+  preloadFonts();
+  copyMapWorker();
+  await buildServiceWorker(WEB);
   await Promise.all(
     filesUnder(WEB)
       .filter((path) => /\.(m?js|css|html|ttf)$/.test(path))

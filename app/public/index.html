@@ -4,12 +4,18 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Morning Board</title>
+    <meta name="theme-color" content="#FFFFFF" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#303334" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple-180.png" />
     <style>
       html,
       body,
       #root {
         height: 100%;
         margin: 0;
+        /* The board has a pull-to-refresh of its own. */
+        overscroll-behavior-y: none;
       }
       body {
         overflow: hidden;

@@ -15,8 +15,8 @@ interface Options {
   flags?: string[];
   /** A free one unless given. */
   port?: number;
-  /** Runs `dist/morning-board.js` in place of the sources. */
-  built?: boolean;
+  /** Runs the build in `dist`, or in the folder named, in place of the sources. */
+  built?: boolean | string;
   /** The working directory; an empty one unless given. */
   cwd?: string;
 }
@@ -24,7 +24,8 @@ interface Options {
 /** Runs the real command in a process of its own. Rejects with its output if it exits first. */
 export async function startServer({ environment, flags = [], port = 0, built, cwd }: Options) {
   const scratch = mkdtempSync(join(tmpdir(), 'morning-board-'));
-  const entry = here(built ? '../../dist/morning-board.js' : '../src/cli.ts');
+  const dist = built === true ? here('../../dist') : built;
+  const entry = dist ? join(dist, 'morning-board.js') : here('../src/cli.ts');
   const loader = built ? [] : preload(createRequire(import.meta.url).resolve('tsx'));
   const child = fork(entry, ['--port', String(port), ...flags], {
     cwd: cwd ?? scratch,

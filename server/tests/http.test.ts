@@ -145,7 +145,7 @@ test('the web app is served precompressed, cached by its names, and in ranges', 
   const browser = { 'accept-encoding': 'gzip, deflate, br' };
   const served = async (path) =>
     pick((await get(path, browser)).headers, 'content-encoding', 'cache-control');
-  assert.deepEqual(await served('/'), ['br', 'private, max-age=604800']);
+  assert.deepEqual(await served('/'), ['br', 'no-cache']);
   assert.deepEqual(await served('/map-worker.mjs'), [undefined, 'no-cache']);
   assert.deepEqual(await served('/_expo/app-1a.js'), ['gzip', 'max-age=31536000, immutable']);
 

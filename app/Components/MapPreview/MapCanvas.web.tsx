@@ -9,8 +9,8 @@ import type { Point } from '@Utils/geo';
 
 import { mapStyle } from './mapStyle';
 
-// Metro cannot bundle the worker, so the web build copies it from maplibre-gl to the site's root.
-setWorkerUrl(`/maplibre-gl-worker.mjs?v=${getVersion()}`);
+// Metro cannot bundle the worker, so the web build copies it from maplibre-gl.
+setWorkerUrl(`/assets/maplibre-gl-worker-${getVersion()}.mjs`);
 
 const tilesUri = Asset.fromModule(worldTiles).uri;
 

@@ -1,17 +1,26 @@
+import { useSheet } from '@Services/sheets';
+
+import { usePresence } from './presence';
+
+const isAtRest = () => usePresence.getState().boardShown && !useSheet.getState();
+
 /**
- * The browser opens the page from its cache, so that the first frame waits for no network. This
- * renews that copy, and switches to a new release if there is one.
+ * Has the service worker download each release whole, for the next open. An app that is never
+ * closed moves to it when that interrupts nothing: as the user leaves the Board for another app.
  */
 export async function checkForUpgrade() {
-  // A reload has just asked the server, and stopping here rules out a loop.
-  const [opening] = performance.getEntriesByType('navigation') as PerformanceNavigationTiming[];
-  if (opening?.type === 'reload') return;
+  // Plain HTTP and some private windows have none. They fetch the page at every open.
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
+  const { serviceWorker } = navigator;
+  // Without a network this fails, as does `update`, and the next open or return tries again.
+  serviceWorker.register('/service-worker.js').catch(() => undefined);
 
-  const scripts = document.querySelectorAll('script[defer]');
-  const page = await fetch(location.pathname, { cache: 'no-cache' })
-    .then((response) => (response.ok ? response.text() : undefined))
-    .catch(() => undefined);
-  if (page && [...scripts].some((script) => !page.includes(script.getAttribute('src') ?? ''))) {
-    location.reload();
-  }
+  const registration = await serviceWorker.ready;
+  const openedWith = registration.active;
+  openedWith?.postMessage(document.querySelector<HTMLScriptElement>('script[defer]')?.src);
+
+  document.addEventListener('visibilitychange', () => {
+    if (!document.hidden) registration.update().catch(() => undefined);
+    else if (registration.active !== openedWith && isAtRest()) location.reload();
+  });
 }

@@ -1,16 +1,25 @@
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { relative } from 'node:path';
+import { existsSync } from 'node:fs';
+import { join, relative } from 'node:path';
 
 const HASHED_FOLDER = /^(_expo|assets)[\\/]/;
 const SELF = "'self'";
 
-function cachingOf(file: string) {
-  if (HASHED_FOLDER.test(file)) return 'max-age=31536000, immutable';
-  // The page opens from the browser's cache, and looks for a new release once it has painted.
-  return file.startsWith('index.html') ? 'private, max-age=604800' : 'no-cache';
-}
+const APP_SCRIPT = /^\/_expo\/static\/js\/web\/[\w-]+\.js$/;
+
+/** Once for each script, so that a broken release cannot loop. */
+const RELOAD_ONCE = `{
+  const { src } = document.currentScript;
+  if (!sessionStorage.getItem(src)) {
+    sessionStorage.setItem(src, 'missing');
+    location.reload();
+  }
+}`;
+
+const cachingOf = (file: string) =>
+  HASHED_FOLDER.test(file) ? 'max-age=31536000, immutable' : 'no-cache';
 
 export async function webApp(app: FastifyInstance, { root }: { root: string }) {
   await app.register(helmet, {
@@ -31,6 +40,11 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }) {
         frameAncestors: [SELF],
       },
     },
+  });
+  // A page that asks for a script which is gone belongs to an earlier release, and cannot go on.
+  app.addHook('onRequest', ({ url }, reply, done) => {
+    if (!APP_SCRIPT.test(url) || existsSync(join(root, url))) return done();
+    reply.type('text/javascript').header('cache-control', 'no-store').send(RELOAD_ONCE);
   });
   await app.register(staticFiles, {
     root,
