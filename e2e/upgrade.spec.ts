@@ -137,7 +137,7 @@ test.describe('a browser that holds the week-long page of 0.1.0', () => {
     site.serve(weekLongPage);
     await openSavedBoard(page, site.url);
     await expect(page.getByText('Release 0.1.0')).toBeVisible();
-    await page.waitForLoadState('networkidle');
+    await expect.poll(() => site.asked.filter((path) => PAGE.test(path))).toHaveLength(2);
 
     site.serve(answers.whole(next.port));
     await reopen(page, site);

@@ -1,11 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { MINUTE } from '@Constants/durations';
+import { backendAddress } from '@Services/Backend/address';
 import { useInDemo } from '@Services/Backend/demo';
 import { causeOf, NO_NETWORK } from '@Services/Backend/failure';
 import { useOnline } from '@Services/Device/presence';
 import { queryClient } from '@Services/Engine/queryClient';
 import { retryWait } from '@Services/Engine/schedule';
+import { useFromStore } from '@Services/Storage/store';
 import type { ModuleState } from '@Types/moduleState';
 
 interface LookUpOptions {
@@ -22,7 +24,7 @@ export function useBackendQuery<Reply>(
   { provider, interval }: LookUpOptions = {},
 ): ModuleState<Reply> {
   const online = useOnline();
-  const queryKey = ['lookUp', useInDemo(), key];
+  const queryKey = ['lookUp', useFromStore(backendAddress), useInDemo(), key];
   const { data, failureReason, dataUpdatedAt, refetch } = useQuery({
     queryKey,
     queryFn: ({ signal }) => load(signal),

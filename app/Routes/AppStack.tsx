@@ -6,8 +6,10 @@ import { deferred } from '@Components/deferred';
 import { useTheme } from '@Hooks/useTheme';
 import { MODULE_PAGES } from '@Modules/registry';
 import { BoardScreen } from '@Screens/Board/BoardScreen';
+import { backendAddress, userChoosesServer } from '@Services/Backend/address';
 import { navigatorRef } from '@Services/navigator';
 import { usePreference } from '@Services/Saved/preferences';
+import { useFromStore } from '@Services/Storage/store';
 import type { StackRoutes } from '@Types/navigation';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -15,14 +17,19 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 // Without a header of our own, a browser would load the stock one only to hide it.
 const NO_HEADER = { headerShown: false, header: () => null };
 
+const Connect = deferred('ConnectScreen');
 const Onboarding = deferred('OnboardingScreen');
 const Settings = deferred('SettingsScreen');
 const Units = deferred('UnitsScreen');
 const Reminder = deferred('ReminderScreen');
+const Server = deferred('ServerScreen');
+
+const lacksServer = () => userChoosesServer() && !backendAddress();
 
 export const AppStack = memo(function AppStack() {
   const { scheme, colors } = useTheme();
   const onboarded = usePreference('onboardingDone');
+  const unconnected = useFromStore(lacksServer);
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
@@ -32,7 +39,9 @@ export const AppStack = memo(function AppStack() {
   return (
     <NavigationContainer ref={navigatorRef} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={NO_HEADER}>
-        {onboarded ? (
+        {unconnected ? (
+          <Stack.Screen name="Connect" component={Connect} />
+        ) : onboarded ? (
           <>
             <Stack.Screen name="Board" component={BoardScreen} />
             <Stack.Screen name="Settings" component={Settings} />
@@ -41,6 +50,7 @@ export const AppStack = memo(function AppStack() {
             ))}
             <Stack.Screen name="Units" component={Units} />
             <Stack.Screen name="Reminder" component={Reminder} />
+            <Stack.Screen name="Server" component={Server} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={Onboarding} />

@@ -11,7 +11,13 @@ const cacheName = CACHE_PREFIX + RELEASE.id;
 /** Files whose name changes with their content. `/assets` itself is a route of the API. */
 const VERSIONED = /^\/(_expo|assets)\/./;
 
-const release = new PrecacheController({ cacheName });
+/** What the browser's HTTP cache has under any other name may be out of date. */
+const requestWillFetch = async ({ request }: { request: Request }) =>
+  VERSIONED.test(new URL(request.url).pathname)
+    ? request
+    : new Request(request, { cache: 'no-cache' });
+
+const release = new PrecacheController({ cacheName, plugins: [{ requestWillFetch }] });
 release.addToCacheList(RELEASE.files);
 
 self.addEventListener('install', (event) => {

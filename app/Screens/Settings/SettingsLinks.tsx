@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@Components/ListRow';
 import { MODULE_PAGES } from '@Modules/registry';
+import { backendAddress, userChoosesServer } from '@Services/Backend/address';
 import { goTo } from '@Services/navigator';
 import { preferences } from '@Services/Saved/preferences';
 import { openSheet } from '@Services/sheets';
+import { useFromStore } from '@Services/Storage/store';
 import type { SettingsPage } from '@Types/boardModule';
 import { timeOfDayText } from '@Utils/time';
 
@@ -34,6 +36,13 @@ const LINKS: Link[] = [
   },
 ];
 
+const SERVER_LINK: Link = {
+  route: 'Server',
+  title: 'Server',
+  icon: 'server-outline',
+  useValue: () => useFromStore(backendAddress)?.replace('https://', '') ?? '',
+};
+
 const LinkRow = ({ route, title, icon, useValue }: Link) => (
   <ListRow
     title={title}
@@ -50,6 +59,7 @@ export function SettingsLinks() {
       {LINKS.map((link) => (
         <LinkRow key={link.route} {...link} />
       ))}
+      {userChoosesServer() && <LinkRow {...SERVER_LINK} />}
       <ListRow
         testID="settings-delete"
         title="Delete data"

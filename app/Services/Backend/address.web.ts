@@ -1,1 +1,5 @@
-export const backendAddress = () => window.location.origin;
+import { ifPrivateInTransit } from './transit';
+
+export const userChoosesServer = () => false;
+
+export const backendAddress = () => ifPrivateInTransit(window.location.origin);

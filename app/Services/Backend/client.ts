@@ -8,8 +8,6 @@ import { backendAddress } from './address';
 import { inDemo, noteBackendKind } from './demo';
 import { BackendError, failureOf, isJson } from './failure';
 
-const SAFE_ADDRESS = /^(https:\/\/.|http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?(\/|$))/i;
-
 const DEFAULTS = {
   timeout: CALL_TIMEOUT,
   validateStatus: null,
@@ -17,19 +15,20 @@ const DEFAULTS = {
   withXSRFToken: false,
 };
 
+export const sendTo = (baseURL: string, request: AxiosRequestConfig) =>
+  axios.request<unknown>({ ...request, baseURL, ...DEFAULTS });
+
 export async function callBackend(request: AxiosRequestConfig): Promise<AxiosResponse<unknown>> {
-  const baseURL = backendAddress()?.trim();
-  if (!baseURL || !SAFE_ADDRESS.test(baseURL)) {
-    throw new BackendError('refused', 'The server address (EXPO_PUBLIC_API_URL) must be https.');
-  }
+  const baseURL = backendAddress();
+  if (!baseURL) throw new BackendError('refused', 'The server address must be https.');
 
   const askedOfDemo = inDemo();
   // A live server may have taken the demo's address, and must not be sent the demo's places.
   if (askedOfDemo && request.url !== '/health') await callBackend({ url: '/health' });
 
-  const response = await axios
-    .request({ ...request, baseURL, ...DEFAULTS })
-    .catch(() => Promise.reject(new BackendError('serverSilent')));
+  const response = await sendTo(baseURL, request).catch(() => undefined);
+  // The user may have chosen another server meanwhile.
+  if (!response || baseURL !== backendAddress()) throw new BackendError('serverSilent');
 
   if (response.headers[DEMO_HEADER]) noteBackendKind(true);
   else if (isJson(response) && response.status === 200) noteBackendKind(false);

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 
+import { removeEntries } from '@Services/Storage/store';
 import { storedValue } from '@Services/Storage/storedValue';
 import type { Cache } from '@Types/moduleSource';
 
@@ -39,3 +40,6 @@ export function storedCache<Payload>(declaration: CacheDeclaration<Payload>): Ca
     },
   });
 }
+
+/** Every source's, the demo's included. */
+export const forgetCaches = () => removeEntries(/(^|\/)cache\./);

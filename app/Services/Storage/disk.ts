@@ -32,6 +32,8 @@ export function writeEntry(key: string, entry: Entry | undefined): boolean {
   }
 }
 
+export const entryKeys = () => file().getAllKeys();
+
 /**
  * Clearing cuts the file back to its first page, which stays readable until it is overwritten.
  * `deleteMMKV` would crash the app on its next return to the foreground:

@@ -3,7 +3,7 @@ import type * as z from 'zod/mini';
 
 import { notify } from '@Services/notices';
 
-import { type Entry, eraseDisk, readEntry, writeEntry } from './disk';
+import { type Entry, entryKeys, eraseDisk, readEntry, writeEntry } from './disk';
 
 export interface Declaration<Value> {
   key: string;
@@ -58,6 +58,11 @@ export function eraseStore() {
   const kept = [...keptOnErase].map((key) => [key, readEntry(key)] as const);
   eraseDisk();
   for (const [key, entry] of kept) if (entry) writeEntry(key, entry);
+  rereadStore();
+}
+
+export function removeEntries(pattern: RegExp) {
+  for (const key of entryKeys()) if (pattern.test(key)) writeEntry(key, undefined);
   rereadStore();
 }
 

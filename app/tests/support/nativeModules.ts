@@ -59,6 +59,7 @@ export const mmkv = {
           phone.storeFile.slice(0, start) + key + value + phone.storeFile.slice(end);
       },
       remove: (key) => phone.store.delete(key),
+      getAllKeys: () => [...phone.store.keys()],
       clearAll() {
         phone.store.clear();
         phone.storeFile = phone.storeFile.slice(0, PAGE_SIZE);
