@@ -45,7 +45,7 @@ async function untilServed(ask: Ask, person: number, path: string) {
     if (isServed) return { servedAt: performance.now(), tries };
     const backOff = Math.min(5 * SECOND * 2 ** (tries - 1), MINUTE);
     const jitter = 0.85 + 0.3 * seedOf(`${person}:${tries}`);
-    await sleep(Math.max(backOff * jitter, Number(retryAfter) * SECOND));
+    await sleep(Math.max(Math.min(backOff * jitter, MINUTE), Number(retryAfter) * SECOND));
   }
   return { servedAt: Infinity, tries: Infinity };
 }
@@ -88,10 +88,15 @@ async function besideHog(ask: Ask, overMs: number, count: number, pathOf: typeof
 export const besidePlacesHog = (ask: Ask, overMs = 0) => besideHog(ask, overMs, 600, weatherOf);
 export const besideSymbolsHog = (ask: Ask, overMs = 0) => besideHog(ask, overMs, 60, watchlistOf);
 
-/** `count` people open the app within a minute, and leave it open. */
-export async function newcomers(ask: Ask, count: number, pathOf: typeof weatherOf) {
+/** `count` people open the app over `overMs`, and leave it open. */
+export async function newcomers(
+  ask: Ask,
+  count: number,
+  pathOf: typeof weatherOf,
+  overMs = MINUTE,
+) {
   const startedAt = performance.now();
-  const people = await spread(count, MINUTE, (person) => untilServed(ask, person, pathOf(person)));
+  const people = await spread(count, overMs, (person) => untilServed(ask, person, pathOf(person)));
   return {
     lastServedMs: Math.max(...people.map(({ servedAt }) => servedAt)) - startedAt,
     requests: people.reduce((sum, { tries }) => sum + tries, 0),

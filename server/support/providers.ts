@@ -55,6 +55,7 @@ function withPrice(reply: DemoReply, price: number): DemoReply {
 export async function startProviders({ latencyMs = 0, feeds, keyless, marketHours }: Options = {}) {
   const overrides = new Map<Target, Override>();
   const counts = new Map<Target | undefined, number>();
+  const watchers = new Map<Target, () => () => void>();
   const lastCalls = new Map<Target, Call>();
 
   function usualReply({ url, body }: Call, usual: DemoCall['usual']) {
@@ -67,7 +68,11 @@ export async function startProviders({ latencyMs = 0, feeds, keyless, marketHour
     const call = { url, headers: request.headers, body: await text(request) };
     const targets = targetsOf(url);
     for (const target of [...targets, undefined]) counts.set(target, (counts.get(target) ?? 0) + 1);
-    for (const target of targets) lastCalls.set(target, call);
+    for (const target of targets) {
+      lastCalls.set(target, call);
+      const onEnd = watchers.get(target)?.();
+      if (onEnd) response.once('close', onEnd);
+    }
     const override = targets.map((target) => overrides.get(target)).find(Boolean);
     // The reply is worked out during the wait, so that it takes `latencyMs` and no longer.
     const latency = latencyMs && sleep(latencyMs);
@@ -95,6 +100,8 @@ export async function startProviders({ latencyMs = 0, feeds, keyless, marketHour
     },
     /** How many calls `target` has had, or all providers together. */
     calls: (target?: Target) => counts.get(target) ?? 0,
+    /** `onStart` runs at each call to `target`, and what it returns runs at that call's end. */
+    watch: (target: Target, onStart: () => () => void) => void watchers.set(target, onStart),
     lastCall: (target: Target) => lastCalls.get(target),
     close,
   };

@@ -1,41 +1,28 @@
 import { Redis } from 'ioredis';
 import assert from 'node:assert/strict';
-import { spawn, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
 import { test } from 'node:test';
 
 import { startProviders } from '../support/providers';
-import { folderWith, startProcess } from './harness';
+import { freePort, startRedis } from '../support/redis';
+import { startProcess } from './harness';
 
 const SYMBOLS = 'SPX,DAX,FTSE100,EURUSD,USDJPY,GOLD,WTI,WHEAT,DOW,SILVER';
 const SEVEN = { time: '07:00', timeZone: 'Europe/London' };
 
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await once(probe.close(), 'close');
-  return port;
-}
-
 const lacksRedis = spawnSync('redis-server', ['--version']).error && !process.env.CI;
 const needsRedis = { skip: lacksRedis && 'redis-server is not installed' };
 
-async function startRedis(t, port) {
-  const options = ['--bind', '127.0.0.1', '--port', port, '--save', '', '--dir', folderWith(t)];
-  const redis = spawn('redis-server', options);
+async function withRedis(t, port) {
+  const redis = await startRedis(port);
   t.after(() => redis.kill('SIGKILL'));
-  await new Promise((resolve, reject) => {
-    redis.once('error', reject).once('exit', () => reject(new Error('redis-server stopped')));
-    redis.stdout.on('data', (line) => /Ready to accept/.test(line) && resolve());
-  });
   return redis;
 }
 
 async function startReplicas(t, more = {}) {
   const port = await freePort();
-  const redis = await startRedis(t, port);
+  const redis = await withRedis(t, port);
   const providers = await startProviders({ latencyMs: 100 });
   t.after(providers.close);
   const environment = { ...providers.environment, REDIS_URL: `redis://127.0.0.1:${port}`, ...more };
@@ -125,7 +112,7 @@ test('two replicas', needsRedis, async (t) => {
   });
 
   await t.test('share again when Redis is back', async (t) => {
-    await startRedis(t, port);
+    await withRedis(t, port);
     // Reconnecting takes a moment, during which each replica still asks for itself.
     let calls;
     for (let lat = 0; calls !== 1 && lat < 90; lat += 1) {
