@@ -116,7 +116,7 @@ export async function buildApp(settings: Settings, providers: Providers, options
     api.get('/health', { schema: { response: { 200: healthSchema } } }, () => health);
 
     await api.register(async (limited: Api) => {
-      limited.addHook('onRequest', admission(settings.RATE_LIMIT_PER_MINUTE, redis));
+      limited.addHook('onRequest', admission(settings.RATE_LIMIT_PER_MINUTE, redis, shared.bodies));
       weatherRoutes(limited, providers.weather, shared);
       driveRoutes(limited, providers.route);
       newsRoutes(limited, providers.news, shared);

@@ -120,6 +120,31 @@ test('replies are compressed for clients that ask, never stored, and not marked'
   ]);
 });
 
+test('a repeated address gets the same reply, counts, and ends with its readings', async (t) => {
+  const clock = fakeClock(t);
+  const { providers, get } = await startBoard(t, { environment: { RATE_LIMIT_PER_MINUTE: '7' } });
+  const ask = async (headers) => {
+    const {
+      status,
+      raw,
+      headers: { date, ...rest },
+    } = await get('/quotes?symbols=SPX', headers);
+    assert.ok(date);
+    return { status, raw, headers: rest };
+  };
+  providers.setPrice('SPX', 6000);
+  const first = await ask();
+  assert.deepEqual([await ask(), await ask()], [first, first]);
+  assert.deepEqual(gunzipSync((await ask({ 'accept-encoding': 'gzip' })).raw), first.raw);
+  assert.equal((await ask({ 'x-forwarded-proto': 'http' })).status, 403);
+
+  providers.setPrice('SPX', 6100);
+  clock.advance(46_000);
+  for (let turn = 0; turn < 3; turn += 1)
+    assert.equal(JSON.parse((await ask()).raw)[0].price, 6100);
+  assert.equal((await ask()).status, 429);
+});
+
 test('the OpenAPI document describes every route', async (t) => {
   const { paths } = (await (await startBoard(t)).get('/openapi.json')).body;
   assert.deepEqual(Object.keys(paths).sort(), [

@@ -60,7 +60,7 @@ export function assetRoutes(api: Api, provider: QuoteProvider | undefined, share
     }
     const found = scope === 'provider' && reading ? valueOf(reading) : reading?.good?.value;
     if (isForProvider && source && !found) reply.header(PARTIAL_HEADER, '1');
-    return bodies.send(reply, `assets:${scope}:${q}`, [found], () =>
+    return bodies.send(reply, `assets:${scope}:${q}`, [reading], () =>
       withoutRepeats([...listed(), ...(found ?? []).map(toListing)]),
     );
   });

@@ -38,8 +38,7 @@ export const storedReadingSchema = z
   .refine(({ good, failure }) => good ?? failure);
 
 /** A reading from the future means that the clock was set back, and its age is unknown. */
-export function isCurrent({ checkedAt, dueAt }: Reading<unknown>) {
-  const now = Date.now();
+export function isCurrent({ checkedAt, dueAt }: Reading<unknown>, now = Date.now()) {
   return now < dueAt && now > checkedAt - CLOCK_SKEW_MS;
 }
 

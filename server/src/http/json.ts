@@ -1,14 +1,23 @@
-import type { FastifyReply, RawServerDefault, RouteGenericInterface } from 'fastify';
+import { PARTIAL_HEADER } from '@morning-board/contract';
+import type {
+  FastifyReply,
+  FastifyRequest,
+  RawServerDefault,
+  RouteGenericInterface,
+} from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { LRUCache } from 'lru-cache';
-import type { IncomingMessage, ServerResponse } from 'node:http';
+import type { IncomingMessage, OutgoingHttpHeaders, ServerResponse } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import type { $ZodType, output } from 'zod/v4/core';
 
+import { isCurrent, type Reading } from '../cache/reading';
 import { MINUTE } from '../util/time';
 
 const MIN_GZIP_BYTES = 512;
 const ACCEPTS_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+/** Finer than a kilometre, which the server does not remember. */
+const EXACT_POSITION = /\.\d{3}/;
 
 type Described = { response: { 200: $ZodType } };
 
@@ -23,46 +32,90 @@ type ReplyOf<Schema extends Described> = FastifyReply<
   ZodTypeProvider
 >;
 
+export type Inputs = readonly (Reading<unknown> | undefined)[];
+
+export const areSame = (a: Inputs, b: Inputs) =>
+  a.length === b.length && a.every((input, index) => input === b[index]);
+
 interface Body {
-  inputs: readonly unknown[];
+  inputs: Inputs;
   json: string;
-  bytes?: Buffer;
-  gzipped?: Buffer;
+  /** The route's and the server's own, as they stood when it was built. */
+  headers: OutgoingHttpHeaders;
+  plain?: Encoded;
+  gzipped?: Encoded;
 }
 
-/** Sends JSON that many clients ask for, serialised and compressed once for all of them. */
-export class SharedBodies {
-  readonly #bodies = new LRUCache<string, Body>({
-    max: 500,
-    maxSize: 2_000_000,
+interface Encoded {
+  headers: OutgoingHttpHeaders;
+  bytes: Buffer;
+}
+
+const lastMinutes = () =>
+  new LRUCache<string, Body>({
+    max: 2000,
+    maxSize: 3_000_000,
     sizeCalculation: ({ json }, key) => json.length + key.length,
     ttl: MINUTE,
     ttlAutopurge: true,
   });
 
-  /** `build` runs again only when `key` is new or one of `inputs` is another object. */
+/** Sends JSON that many clients ask for, serialised and compressed once for all of them. */
+export class SharedBodies {
+  readonly #byKey = lastMinutes();
+  readonly #byUrl = lastMinutes();
+
+  /**
+   * `inputs` are all the readings that the reply depends on. `build` runs again only when `key` is
+   * new or one of them is another object.
+   */
   send<Schema extends Described>(
     typedReply: ReplyOf<Schema>,
     key: string,
-    inputs: readonly unknown[],
+    inputs: Inputs,
     build: () => output<Schema['response'][200]>,
   ) {
     // From here on the body is text, which the schema does not describe.
     const reply = typedReply as unknown as FastifyReply;
-    let body = this.#bodies.get(key);
-    if (!body?.inputs.every((input, index) => input === inputs[index])) {
-      body = { inputs, json: JSON.stringify(build()) };
-      this.#bodies.set(key, body);
+    const headers = reply.getHeaders() as OutgoingHttpHeaders;
+    const isWhole = !headers[PARTIAL_HEADER];
+    let body = isWhole ? this.#byKey.get(key) : undefined;
+    if (!body || !areSame(body.inputs, inputs)) {
+      body = { inputs, headers, json: JSON.stringify(build()) };
+      if (isWhole) this.#byKey.set(key, body);
+    } else if (!EXACT_POSITION.test(reply.request.url)) {
+      this.#byUrl.set(reply.request.url, body);
     }
-    reply.header('content-type', 'application/json; charset=utf-8');
-    if (body.json.length < MIN_GZIP_BYTES) return reply.send(body.json);
+    const encoded = encode(body, reply.request);
+    return reply.headers(encoded.headers).send(encoded.bytes);
+  }
 
-    reply.header('vary', 'accept-encoding');
-    return ACCEPTS_GZIP.test(reply.request.headers['accept-encoding'] ?? '')
-      ? reply.header('content-encoding', 'gzip').send((body.gzipped ??= compress(body.json)))
-      : reply.send((body.bytes ??= Buffer.from(body.json)));
+  /** Answers, without running the route, an address whose last reply is still current. */
+  sendAgain({ request, raw }: FastifyReply) {
+    const body = request.method === 'GET' && this.#byUrl.get(request.url);
+    if (!body) return false;
+    const now = Date.now();
+    if (!body.inputs.every((reading) => !reading || isCurrent(reading, now))) return false;
+    const { headers, bytes } = encode(body, request);
+    raw.writeHead(200, headers).end(bytes);
+    return true;
   }
 }
 
-/** zlib returns a view of its 16 kB work buffer; the copy lets that go. */
-const compress = (json: string) => Buffer.from(gzipSync(json));
+function encode(body: Body, request: FastifyRequest) {
+  const isLarge = body.json.length >= MIN_GZIP_BYTES;
+  const encoded = (bytes: Buffer, more?: OutgoingHttpHeaders) => ({
+    bytes,
+    headers: {
+      ...body.headers,
+      'content-type': 'application/json; charset=utf-8',
+      'content-length': bytes.length,
+      ...(isLarge && { vary: 'accept-encoding' }),
+      ...more,
+    },
+  });
+  // zlib returns a view of its 16 kB work buffer; the copy lets that go.
+  return isLarge && ACCEPTS_GZIP.test(request.headers['accept-encoding'] ?? '')
+    ? (body.gzipped ??= encoded(Buffer.from(gzipSync(body.json)), { 'content-encoding': 'gzip' }))
+    : (body.plain ??= encoded(Buffer.from(body.json)));
+}

@@ -7,10 +7,12 @@ import {
   type QuoteEntry,
 } from '@morning-board/contract';
 import { historyQuery, quotesQuery } from '@morning-board/contract/requests';
+import { LRUCache } from 'lru-cache';
 
 import { findListing } from '../assets/catalogue';
 import { freshnessOf, valueOf } from '../cache/reading';
 import { problems, type Api, type Shared } from '../http/api';
+import { areSame, type Inputs } from '../http/json';
 import { configured, Problem } from '../util/problem';
 import { chartReading, outOfHoursOf, partsReader, type Parts } from './prices';
 import type { QuoteProvider } from './provider';
@@ -37,6 +39,20 @@ const readingsOf = ({ charts: [own, rate, week], future, trade }: Parts) => [
   future ?? trade,
 ];
 
+const entries = new LRUCache<string, { inputs: Inputs; entry: QuoteEntry }>({ max: 300 });
+
+/** Watchlists differ but overlap, so an asset's entry is worked out once for its readings. */
+function sharedEntry(symbol: string, parts: Parts | undefined, credit?: Credit) {
+  if (!parts) return toEntry(symbol, parts, credit);
+  const inputs = readingsOf(parts);
+  let known = entries.get(symbol);
+  if (!known || !areSame(known.inputs, inputs)) {
+    known = { inputs, entry: toEntry(symbol, parts, credit) };
+    entries.set(symbol, known);
+  }
+  return known.entry;
+}
+
 export function quoteRoutes(
   api: Api,
   provider: QuoteProvider | undefined,
@@ -56,7 +72,7 @@ export function quoteRoutes(
     if (readings.some((reading) => reading?.late)) reply.header(PARTIAL_HEADER, '1');
     return bodies.send(reply, `quotes:${symbols}`, readings, () =>
       symbols.map((symbol) =>
-        toEntry(
+        sharedEntry(
           symbol,
           all.find(({ asset }) => asset.symbol === symbol),
           provider?.credit,
