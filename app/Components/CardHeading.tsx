@@ -13,6 +13,8 @@ import { Row } from './Row';
 import { Touchable } from './Touchable';
 
 const HOLD_MS = 350;
+/** How far the targets reach into the card's content. */
+const OVERHANG = 9;
 
 interface CardHeadingProps {
   icon?: IconName;
@@ -74,7 +76,7 @@ export function ExpandControl({ note }: { note: ReactNode }) {
 
 const styles = StyleSheet.create({
   // Its targets are 44 points tall, and reach past the 31 that it takes up.
-  heading: { marginTop: -4, marginBottom: -9, zIndex: 1, justifyContent: 'flex-end' },
+  heading: { marginTop: -4, marginBottom: -OVERHANG, zIndex: 1, justifyContent: 'flex-end' },
   title: {
     flexGrow: 1,
     flexDirection: 'row',
@@ -82,6 +84,7 @@ const styles = StyleSheet.create({
     gap: 5,
     paddingLeft: CARD_PADDING,
     paddingRight: 8,
+    paddingVertical: OVERHANG,
     userSelect: 'none',
   },
   expand: {
@@ -91,6 +94,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 4,
     paddingRight: CARD_PADDING - 2,
+    paddingVertical: OVERHANG,
   },
   note: { flexShrink: 1 },
 });
