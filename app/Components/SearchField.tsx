@@ -10,15 +10,21 @@ import { IconButton } from './Buttons';
 import { Icon } from './Icon';
 import { Row } from './Row';
 
-const MAX_QUERY_LENGTH = 100;
+export const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
   label: string;
   text: string;
   onChange: (text: string) => void;
+  maxLength?: number;
 }
 
-export function SearchField({ label, text, onChange }: SearchFieldProps) {
+export function SearchField({
+  label,
+  text,
+  onChange,
+  maxLength = MAX_QUERY_LENGTH,
+}: SearchFieldProps) {
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const touch = useRef<Tap>(undefined);
@@ -48,7 +54,7 @@ export function SearchField({ label, text, onChange }: SearchFieldProps) {
         onChangeText={onChange}
         onFocus={focus}
         onBlur={blur}
-        maxLength={MAX_QUERY_LENGTH}
+        maxLength={maxLength}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

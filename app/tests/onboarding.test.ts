@@ -37,6 +37,18 @@ test('each step says why before the system asks, and the board is then ready', a
   expect(texts()).toEqual(expect.arrayContaining(['7°', '28 min', 'Stand-up']));
 });
 
+test('Done says that a typed address is not saved, and only then goes without it', async () => {
+  await launch();
+  await press('onboarding-skip');
+  await press('onboarding-skip');
+  await type('Search for your home', '12 Example Street');
+  await press('Done');
+  expect(texts().join()).toContain('Your home is not saved yet');
+  expect(screen.getByDisplayValue('12 Example Street')).toBeOnTheScreen();
+  await press('Done');
+  expect(screen.getByTestId('board')).toBeOnTheScreen();
+});
+
 test('skipping asks for nothing, and onboarding is shown only once', async () => {
   await launch();
   for (const title of ['Weather where you are', 'Your day at a glance', 'Know your drive']) {

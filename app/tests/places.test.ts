@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { SECOND } from '@Constants/durations';
+import { commuteSamples } from '@Modules/Commute/samples';
 
 import {
   backToBoard,
@@ -22,6 +23,8 @@ const HOME_SEARCH = 'Search for your home';
 const READING = { latitude: 51.45, longitude: -0.97 };
 
 const suggestion = (addressText) => ({ addressText, ...READING });
+const northOfHome = (metres) =>
+  `${(HOME.latitude + metres / 111_195).toFixed(6)}, ${HOME.longitude}`;
 
 async function openPlaces(places = [], modules = []) {
   setUpBoard({ modules });
@@ -79,6 +82,22 @@ describe('search', () => {
     expect(/towns and postcodes only.*current location or paste/.test(texts().join())).toBe(shows);
   });
 
+  test('a server that finds only towns does not blame the spelling of a street', async () => {
+    backend.answers['/health'] = { status: 'ok', placeSearch: 'towns' };
+    await openPlaces();
+    await type(HOME_SEARCH, '10 Downing Street');
+    expect(texts().join()).toMatch(/cannot find streets.*Use current location/);
+    expect(texts().join()).not.toContain('spelling');
+  });
+
+  test("has room for a whole map link, and saves the link's pin", async () => {
+    const link = `https://maps.example/${'Big+Ben,'.repeat(30)}/@51.49,-0.15,14z/!3d51.5007!4d-0.1246`;
+    await openPlaces();
+    await type(HOME_SEARCH, link.slice(0, screen.getByLabelText(HOME_SEARCH).props.maxLength));
+    await tap('Use these coordinates');
+    expect(saved('places')).toMatchObject([{ latitude: 51.5007, longitude: -0.1246 }]);
+  });
+
   test('takes pasted coordinates without a request, and refuses impossible ones', async () => {
     await openPlaces();
     await type(HOME_SEARCH, '151.21, -33.87');
@@ -112,6 +131,18 @@ describe('current location', () => {
     expect(texts()).toContain('Could not find your location. Try again, or search instead.');
   });
 
+  test('a late fix never replaces an address that was chosen meanwhile', async () => {
+    phone.currentFix = after(3 * SECOND, { latitude: 52, longitude: 0 })();
+    backend.answers['/places'] = [suggestion('Reading')];
+    await openPlaces();
+    await tap('Use current location');
+    await type(HOME_SEARCH, 'reading');
+    await tap('Reading');
+    await wait(5 * SECOND);
+    expect(saved('places')).toMatchObject([{ kind: 'home', ...suggestion('Reading') }]);
+    expect(texts()).toContain('Use current location');
+  });
+
   test('a fix that arrives after the screen has closed saves nothing', async () => {
     phone.currentFix = after(3 * SECOND, READING)();
     await openPlaces();
@@ -123,8 +154,6 @@ describe('current location', () => {
 });
 
 test('places under 200 m apart are refused, and the text is kept', async () => {
-  const northOfHome = (metres) =>
-    `${(HOME.latitude + metres / 111_195).toFixed(6)}, ${HOME.longitude}`;
   await openPlaces([HOME]);
   await type('Search for your destination', northOfHome(199));
   await tap('Use these coordinates');
@@ -154,10 +183,44 @@ test('a new label keeps the samples, and a new spot clears them and loads at onc
   ]);
 });
 
-test('removing a place clears the samples and the drive time', async () => {
+describe('learned drives', () => {
+  const drives = () => commuteSamples.get();
+
+  test('go with a removed place, and both come back by Undo', async () => {
+    await openPlaces([HOME, WORK]);
+    const learned = drives();
+    await tap('Remove Work');
+    await tap('Remove Home');
+    expect([saved('places'), drives()]).toEqual([[], []]);
+    await tap('Undo');
+    await tap('Undo');
+    expect([saved('places'), drives()]).toEqual([[HOME, WORK], learned]);
+  });
+
+  test.each([
+    [4, 3],
+    [199, 3],
+    [201, 0],
+  ])('after Home moves %d m, %d are left, and Undo restores all', async (metres, left) => {
+    await openPlaces([HOME, WORK]);
+    const learned = drives();
+    await type(HOME_SEARCH, northOfHome(metres));
+    await tap('Use these coordinates');
+    expect(drives()).toHaveLength(left);
+    await tap('Undo');
+    expect([saved('places'), drives()]).toEqual([[HOME, WORK], learned]);
+  });
+});
+
+test('after the destination is removed, the card asks for one and a search sets it', async () => {
+  backend.answers['/places'] = [suggestion('Reading')];
   await openPlaces([HOME, WORK], ['commute']);
   await tap('Remove Work');
+  await type('Search for your destination', 'reading');
+  await tap('Reading');
+  expect(saved('places')).toEqual([HOME, { ...WORK, ...suggestion('Reading') }]);
+
+  await tap('Remove Work');
   await backToBoard();
-  expect(saved('commuteSamples')).toEqual([]);
   expect(card('commute')).toContain('Set home and destination');
 });

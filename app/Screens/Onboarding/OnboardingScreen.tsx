@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { LinkButton, PillButton } from '@Components/Buttons';
@@ -9,33 +9,38 @@ import { Screen, useScrollPadding } from '@Components/Screen';
 import { GUTTER } from '@Constants/metrics';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
 import { DemoBanner } from '@Modules/DemoBanner';
-import { changePreferences } from '@Services/Saved/preferences';
 
-import { StepPage } from './StepPage';
+import { StepPage } from './Components/StepPage';
+import { useSteps } from './hooks/useSteps';
 import { type Step, STEPS } from './steps';
+import { styles } from './styles';
 
 const idOf = ({ id }: Step) => id;
 const TITLES = STEPS.map(({ title }) => title);
 
 export function OnboardingScreen() {
-  const [index, setIndex] = useState(0);
+  const { index, setIndex, step, placesEditor, skip, accept } = useSteps();
   const [height, setHeight] = useState(400);
   const progress = useSharedValue(0);
-  const step = STEPS[index];
 
-  function advance() {
-    if (index < STEPS.length - 1) setIndex(index + 1);
-    else changePreferences({ onboardingDone: true });
-  }
-
-  // Whatever the answer, the step is over: the module's card offers the remedy later.
-  const accept = () => Promise.resolve(step?.permission?.ask()).then(advance, advance);
+  const footer = (
+    <View style={useScrollPadding()}>
+      <PageDots
+        name="onboarding"
+        labels={TITLES}
+        index={index}
+        progress={progress}
+        onSelect={setIndex}
+      />
+      <PillButton title={step?.action ?? ''} onPress={accept} style={styles.action} />
+    </View>
+  );
 
   return (
-    <Screen>
+    <Screen footer={footer}>
       <View style={styles.top}>
         <DemoBanner />
-        <LinkButton testID="onboarding-skip" title="Skip" onPress={advance} style={styles.skip} />
+        <LinkButton testID="onboarding-skip" title="Skip" onPress={skip} style={styles.skip} />
       </View>
       <View
         style={styles.pages}
@@ -44,7 +49,9 @@ export function OnboardingScreen() {
         <Pager
           pages={STEPS}
           keyOf={idOf}
-          renderPage={(page) => <StepPage step={page} current={page === step} />}
+          renderPage={(page) => (
+            <StepPage step={page} current={page === step} placesEditor={placesEditor} />
+          )}
           index={index}
           onIndexChange={setIndex}
           progress={progress}
@@ -52,23 +59,6 @@ export function OnboardingScreen() {
           height={height}
         />
       </View>
-      <View style={useScrollPadding()}>
-        <PageDots
-          name="onboarding"
-          labels={TITLES}
-          index={index}
-          progress={progress}
-          onSelect={setIndex}
-        />
-        <PillButton title={step?.action ?? ''} onPress={accept} style={styles.action} />
-      </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  top: { paddingHorizontal: GUTTER, paddingTop: GUTTER },
-  skip: { alignSelf: 'flex-end', paddingHorizontal: GUTTER },
-  pages: { flex: 1, overflow: 'hidden' },
-  action: { minHeight: 52, marginHorizontal: GUTTER },
-});

@@ -7,13 +7,16 @@ import { Row } from '@Components/Row';
 import { CARD_PADDING, RADIUS } from '@Constants/metrics';
 import { useChunk } from '@Hooks/useChunk';
 import { themedStyles } from '@Hooks/useTheme';
-import { type Place, removePlace, savePlace } from '@Services/Saved/places';
-
-import { commuteSamples } from '../samples';
+import { type Place, savePlace } from '@Services/Saved/places';
 
 const DESTINATION_LABELS = ['Work', 'School'].map((label) => ({ value: label, title: label }));
 
-export function SavedPlace({ place }: { place: Place }) {
+interface SavedPlaceProps {
+  place: Place;
+  onRemove: (place: Place) => void;
+}
+
+export function SavedPlace({ place, onRemove }: SavedPlaceProps) {
   const styles = useStyles();
   const MapPreview = useChunk('towns').code?.MapPreview;
   return (
@@ -25,10 +28,7 @@ export function SavedPlace({ place }: { place: Place }) {
             title={`Remove ${place.label}`}
             icon="trash-outline"
             tone="down"
-            onPress={() => {
-              commuteSamples.set([]);
-              removePlace(place.kind);
-            }}
+            onPress={() => onRemove(place)}
           />
         </Row>
         <View style={styles.map}>
