@@ -7,6 +7,8 @@ import { eraseStore } from './Storage/store';
 export function deleteData() {
   // First, because it stops every load, here and in other tabs.
   changePreferences({ onboardingDone: false });
-  pushService?.unregister().catch(() => notify('Could not cancel the reminder.'));
+  pushService
+    ?.unregister()
+    .catch(() => notify('Could not cancel the reminder. The next launch will try again.'));
   eraseStore();
 }

@@ -16,6 +16,7 @@ import {
 } from './support/app';
 import { after, backend, callsTo, hang, htmlPage, reply } from './support/backend';
 import { forecast, headline, HOME, MODULE_IDS, quote, WORK } from './support/data';
+import { notifications } from './support/nativeModules';
 import { phone, saved } from './support/phone';
 
 const storedKeys = () => [...phone.store.keys()];
@@ -75,8 +76,21 @@ test('an Undo that was on offer goes too', async () => {
   await openBoard({ modules: [] });
   await openSettings();
   await tap('Reset');
+  expect(texts()).toContain('Undo');
   await deleteData();
   expect(texts()).not.toContain('Undo');
+});
+
+test('a reminder that the phone would not cancel is cancelled at the next launch', async () => {
+  await openWithReminder([]);
+  jest
+    .spyOn(notifications, 'cancelAllScheduledNotificationsAsync')
+    .mockRejectedValueOnce(new Error('Could not cancel'));
+  await deleteData();
+  expect(texts().join()).toContain('Could not cancel the reminder');
+  expect(phone.reminders.size).toBe(1);
+  await restart();
+  expect(phone.reminders.size).toBe(0);
 });
 
 test('replies and fixes in flight write nothing back', async () => {

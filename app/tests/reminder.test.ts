@@ -1,7 +1,9 @@
+import { DEMO_HEADER } from '@morning-board/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { HOUR, SECOND } from '@Constants/durations';
+import { callBackend } from '@Services/Backend/client';
 
 import {
   leaveFor,
@@ -14,7 +16,8 @@ import {
   wait,
 } from './support/app';
 import { backend, callsTo, hang, reply } from './support/backend';
-import { phone, recorded, saved, travelTo } from './support/phone';
+import { notifications } from './support/nativeModules';
+import { phone, recorded, save, saved, travelTo } from './support/phone';
 
 const SCHEDULE = '/push/devices/device-1/schedule';
 
@@ -112,12 +115,45 @@ test('a refusal leaves the switch off and offers system settings', async () => {
   expect(recorded('systemSettings')).toHaveLength(1);
 });
 
-test('permission withdrawn in system settings turns the switch off', async () => {
+test('permission withdrawn in system settings turns the switch off, and says so', async () => {
   await switchOn();
   phone.access.notifications = 'denied';
   await leaveFor(SECOND);
   expect(reminderSwitch()).not.toBeChecked();
   expect(reminders()).toEqual([]);
+  expect(texts().join()).toContain('Your morning reminder is off');
+
+  await restart();
+  await openSettings();
+  await tap('Notifications are off');
+  expect(texts()).toContain('Open system settings');
+  phone.access.notifications = 'granted';
+  await leaveFor(SECOND);
+  expect(texts()).not.toContain('Open system settings');
+});
+
+test("so does Android's switch for the whole app, which leaves the permission granted", async () => {
+  await switchOn();
+  jest
+    .spyOn(notifications, 'getPermissionsAsync')
+    .mockResolvedValueOnce({ granted: true, status: 'denied', canAskAgain: true });
+  await leaveFor(SECOND);
+  expect(reminderSwitch()).not.toBeChecked();
+});
+
+test('the phone follows the reminder of whichever board is in use, live or demo', async () => {
+  async function answerAs(demo) {
+    backend.headers = demo ? { [DEMO_HEADER]: '1' } : {};
+    await perform(() => callBackend({ method: 'GET', url: '/health' }));
+  }
+  await switchOn();
+  save('demo/preferences', { onboardingDone: true });
+  await answerAs(true);
+  expect(reminders()).toEqual([]);
+  await tap('Morning reminder');
+  await pickTime('06:15');
+  await answerAs(false);
+  expect(reminders()).toMatchObject([{ hour: 7, minute: 0 }]);
 });
 
 test('when the phone cannot set a new time, the screen keeps the one that will sound', async () => {

@@ -11,8 +11,8 @@ import {
   useArrangement,
 } from '@Modules/arrangement';
 
-import { ModuleRowContent } from './ModuleRowContent';
-import { SettingsLinks } from './SettingsLinks';
+import { ModuleRowContent } from './Components/ModuleRowContent';
+import { SettingsLinks } from './Components/SettingsLinks';
 
 const idOf = ({ module }: ModuleSetting) => module.id;
 

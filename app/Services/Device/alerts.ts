@@ -3,6 +3,7 @@ import {
   AndroidImportance,
   cancelAllScheduledNotificationsAsync,
   getPermissionsAsync,
+  type NotificationPermissionsStatus,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
@@ -23,12 +24,21 @@ async function createChannel() {
   });
 }
 
+/** On Android, `granted` stays true when notifications are switched off for the whole app. */
+const stateOf = ({ granted, status, canAskAgain }: NotificationPermissionsStatus) => ({
+  granted: granted && status !== 'denied',
+  canAskAgain,
+});
+
 /** Undefined in a browser. */
 export const deviceAlerts: DeviceAlerts | undefined = {
   permission: {
-    check: () => getPermissionsAsync(),
+    check: () => getPermissionsAsync().then(stateOf),
     // Android 13 shows no prompt until the app has a channel.
-    ask: () => createChannel().then(() => requestPermissionsAsync()),
+    ask: () =>
+      createChannel()
+        .then(() => requestPermissionsAsync())
+        .then(stateOf),
   },
 
   async scheduleDaily(time) {

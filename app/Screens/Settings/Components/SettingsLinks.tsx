@@ -4,6 +4,7 @@ import { ListRow } from '@Components/ListRow';
 import { MODULE_PAGES } from '@Modules/registry';
 import { backendAddress, userChoosesServer } from '@Services/Backend/address';
 import { goTo } from '@Services/navigator';
+import { reminderBlocked } from '@Services/Push/reminder';
 import { preferences } from '@Services/Saved/preferences';
 import { openSheet } from '@Services/sheets';
 import { useFromStore } from '@Services/Storage/store';
@@ -11,6 +12,7 @@ import type { SettingsPage } from '@Types/boardModule';
 import { timeOfDayText } from '@Utils/time';
 
 import { DeleteConfirmation } from './DeleteConfirmation';
+import { ThemeRow } from './ThemeRow';
 
 type Link = Omit<SettingsPage, 'Page'>;
 
@@ -31,7 +33,8 @@ const LINKS: Link[] = [
     icon: 'alarm-outline',
     useValue() {
       const { reminderOn, reminderTime, clock } = preferences.use();
-      return reminderOn ? timeOfDayText(reminderTime, clock) : 'Off';
+      const off = reminderBlocked.use() ? 'Notifications are off' : 'Off';
+      return reminderOn ? timeOfDayText(reminderTime, clock) : off;
     },
   },
 ];
@@ -59,6 +62,7 @@ export function SettingsLinks() {
       {LINKS.map((link) => (
         <LinkRow key={link.route} {...link} />
       ))}
+      <ThemeRow />
       {userChoosesServer() && <LinkRow {...SERVER_LINK} />}
       <ListRow
         testID="settings-delete"
