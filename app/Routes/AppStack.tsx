@@ -1,12 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 
 import { deferred } from '@Components/deferred';
 import { useTheme } from '@Hooks/useTheme';
 import { MODULE_PAGES } from '@Modules/registry';
 import { BoardScreen } from '@Screens/Board/BoardScreen';
 import { backendAddress, userChoosesServer } from '@Services/Backend/address';
+import { followHistory } from '@Services/Device/history';
 import { navigatorRef } from '@Services/navigator';
 import { usePreference } from '@Services/Saved/preferences';
 import { useFromStore } from '@Services/Storage/store';
@@ -30,6 +31,7 @@ export const AppStack = memo(function AppStack() {
   const { scheme, colors } = useTheme();
   const onboarded = usePreference('onboardingDone');
   const unconnected = useFromStore(lacksServer);
+  useEffect(followHistory, []);
   const theme = {
     ...DefaultTheme,
     dark: scheme === 'dark',
