@@ -15,7 +15,7 @@ const MOVES = [
 ];
 
 test.beforeEach(async ({ page, server }) => {
-  await openSavedBoard(page, server.url);
+  await openSavedBoard(page, server.url, { arrangingHint: true });
   await openSettings(page, 'Assets');
   await expectOrder(page, 'asset-row-', SYMBOLS);
 });

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_COLUMN_WIDTH, SHEET_PADDING } from '@Constants/metrics';
 import { themedStyles } from '@Hooks/useTheme';
 import { onBackRequest } from '@Services/Device/backRequest';
-import { closeSheet, type Sheet, useSheet } from '@Services/sheets';
+import { closeSheet, type Sheet, sheetScroller, useSheet } from '@Services/sheets';
 
 import { NoticeBar } from './NoticeBar';
 import { Touchable } from './Touchable';
@@ -91,7 +91,7 @@ function OpenSheet({ title, content }: Sheet) {
         handleComponent={Handle}
         style={{ marginHorizontal: Math.max(0, width - MAX_COLUMN_WIDTH) / 2 }}
       >
-        <BottomSheetScrollView showsVerticalScrollIndicator={false}>
+        <BottomSheetScrollView ref={sheetScroller} showsVerticalScrollIndicator={false}>
           <View style={[styles.content, { paddingBottom: bottom + SHEET_PADDING }]}>{content}</View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -73,6 +73,8 @@ export function moveShownModule(from: number, to: number) {
 
 export function resetArrangement() {
   const before = saved.get();
+  const isDefault = before.every(({ id, enabled }, place) => enabled && id === MODULES[place]?.id);
+  if (isDefault) return notify('Modules are already at the default');
   saved.set(repair([]));
   notify('Modules are back to the default', () => saved.set(before));
 }

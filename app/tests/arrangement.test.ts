@@ -65,7 +65,7 @@ describe('in Settings', () => {
     expect(saved('modules')).toEqual(
       order.map((id, position) => ({ id, position, enabled: false })),
     );
-    expect(recorded('haptic')).toEqual(['thud', 'tick', 'tick', 'thud']);
+    expect(recorded('haptic')).toEqual(['impact', 'selection', 'selection', 'impact']);
   });
 
   test('a long press starts a drag, and one past the end drops the row last', async () => {
@@ -123,6 +123,9 @@ describe('in Settings', () => {
     await chooseAction('module-handle-news', 'Move to top');
     const before = saved('modules');
     await tap('Reset');
+    await tap('Reset');
+    expect(texts('notice')).toEqual(['Modules are already at the default']);
+    await tap('Dismiss');
     expect(saved('modules')).toEqual(
       MODULE_IDS.map((id, position) => ({ id, position, enabled: true })),
     );

@@ -38,7 +38,7 @@ test('any run of toggles, moves, resets, undos and restarts matches a simple mod
     save('arrangingHint', true);
     await launch();
     let model = DEFAULT;
-    let undo;
+    let undos = [];
     const switched = (id, enabled) =>
       model.map((other) => (other.id === id ? { id, enabled } : other));
 
@@ -55,19 +55,20 @@ test('any run of toggles, moves, resets, undos and restarts matches a simple mod
         const { id } = model[from];
         await perform(() => app.hideModule(settings[from].module));
         model = switched(id, false);
-        undo = () => switched(id, true);
+        undos.push(() => switched(id, true));
       } else if (action === 'reset') {
         const before = model;
+        // With nothing to reset, a message would stand in front of the Undo.
+        if (JSON.stringify(before) === JSON.stringify(DEFAULT)) continue;
         await perform(app.resetArrangement);
         model = DEFAULT;
-        undo = () => before;
-      } else {
-        if (action === 'restart') await restart();
-        else if (undo) {
-          await tap('Undo');
-          model = undo();
-        }
-        undo = undefined;
+        undos.push(() => before);
+      } else if (action === 'restart') {
+        await restart();
+        undos = [];
+      } else if (undos.length > 0) {
+        await tap('Undo');
+        model = undos.pop()();
       }
       expect(saved('modules') ?? numbered(DEFAULT)).toEqual(numbered(model));
       expect(cardOrder()).toEqual(shownIds(model));
@@ -80,6 +81,26 @@ test('any run of toggles, moves, resets, undos and restarts matches a simple mod
     numRuns: 10,
     endOnFailure: true,
   });
+});
+
+test('a move among the shown cards leaves each hidden module at its position', () => {
+  const switches = fc.array(fc.boolean(), { minLength: 5, maxLength: 5 });
+  fc.assert(
+    fc.property(switches, fc.nat(4), fc.nat(4), (on, from, to) => {
+      const before = MODULE_IDS.map((id, position) => ({ id, enabled: on[position] }));
+      const shown = shownIds(before);
+      fc.pre(from < shown.length && to < shown.length);
+      save('modules', numbered(before));
+      reopen().moveShownModule(from, to);
+
+      const hidden = (settings) => settings.filter(({ enabled }) => !enabled);
+      expect(hidden(saved('modules'))).toEqual(hidden(numbered(before)));
+      expect(shownIds(saved('modules'))).toEqual(
+        shown.toSpliced(from, 1).toSpliced(to, 0, shown[from]),
+      );
+    }),
+    { seed: 7 },
+  );
 });
 
 const ordersOf = (ids) =>

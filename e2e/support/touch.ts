@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import type { Locator, Page } from '@playwright/test';
 
 export interface Spot {
@@ -25,6 +27,29 @@ export async function fingerOn(page: Page): Promise<Pointer> {
     up: () => send('touchEnd'),
     cancel: () => send('touchCancel'),
   };
+}
+
+const PRESS = 30;
+/** A second tap that is later than this is no part of a double tap. */
+const LATEST = 360;
+
+/**
+ * Two taps that start `gap` milliseconds apart. Like a hand, it does not wait for the page. False
+ * when the machine was too busy to send them in time.
+ */
+export async function doubleTap(page: Page, at: Spot, gap: number): Promise<boolean> {
+  const finger = await fingerOn(page);
+  const start = performance.now();
+  const sent: Promise<unknown>[] = [];
+  for (const due of [0, gap]) {
+    await pause(start + due - performance.now());
+    sent.push(finger.down(at));
+    await pause(PRESS);
+    sent.push(finger.up());
+  }
+  const took = performance.now() - start - PRESS;
+  await Promise.all(sent);
+  return took < LATEST;
 }
 
 export const mouseOn = ({ mouse, keyboard }: Page): Pointer => ({

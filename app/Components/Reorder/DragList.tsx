@@ -14,7 +14,7 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 import type { FlatList } from 'react-native-gesture-handler';
 import { useAnimatedRef, useSharedValue } from 'react-native-reanimated';
 
-import { thud, tick } from '@Services/Device/haptics';
+import { playImpact, playSelection } from '@Services/Device/haptics';
 
 import { ROWS_NOTICE_MOVES, SCROLLER_STYLE, useBrowserDrag } from './browserDrag';
 import type { DragValues } from './dragValues';
@@ -105,7 +105,7 @@ export function DragList<Item>(props: DragListProps<Item>) {
     });
     lift.start(items);
     countAllAsVisible();
-    thud();
+    playImpact();
   }
 
   function drop(index: number) {
@@ -115,7 +115,7 @@ export function DragList<Item>(props: DragListProps<Item>) {
     const from = props.items.findIndex((other) => keyOf(other) === keyOf(item));
     const slot = values?.spacerIndexAnim.get() ?? -1;
     if (slot === index && carry.heldStill()) return props.onHold?.(item);
-    thud();
+    playImpact();
     const to = Math.min(slot, props.items.length - 1);
     if (from >= 0 && to >= 0 && slot !== index) props.onMove(from, to);
   }
@@ -160,7 +160,7 @@ export function DragList<Item>(props: DragListProps<Item>) {
         animationConfig={DROP_SPRING}
         onAnimValInit={setValues}
         onDragBegin={pickUp}
-        onPlaceholderIndexChange={tick}
+        onPlaceholderIndexChange={playSelection}
         onRelease={drop}
         onDragEnd={() => lift.settle() && layOutAnew()}
         onViewableItemsChanged={countAllAsVisible}

@@ -163,8 +163,8 @@ export const localization = {
 
 export const haptics = {
   ImpactFeedbackStyle: { Light: 'light' },
-  impactAsync: async () => record('haptic', 'thud'),
-  selectionAsync: async () => record('haptic', 'tick'),
+  impactAsync: async () => record('haptic', 'impact'),
+  selectionAsync: async () => record('haptic', 'selection'),
 };
 
 export const webBrowser = { openBrowserAsync: async (url) => record('browser', url) };
