@@ -5,18 +5,21 @@ import { TEXT_VARIANTS } from '@Constants/typography';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 
 import { Icon } from './Icon';
-import { RowText } from './ListRow';
+import { Label } from './Label';
 import { Row } from './Row';
 import type { TimePickerProps } from './TimePicker';
 
 export function TimePicker({ label, value, onChange, testID }: TimePickerProps) {
+  const styles = useStyles();
   const { scheme, colors } = useTheme();
   // The field reports nothing while one of its parts is blank, and must not be refilled meanwhile.
   const [incomplete, setIncomplete] = useState(false);
   return (
-    <Row gap={12} style={useStyles().row}>
+    <Row wrap gap={12} style={styles.row}>
       <Icon name="alarm-outline" />
-      <RowText title={label} />
+      <Label variant="strong" style={styles.label}>
+        {label}
+      </Label>
       <input
         type="time"
         aria-label={label}
@@ -42,5 +45,6 @@ export function TimePicker({ label, value, onChange, testID }: TimePickerProps) 
 }
 
 const useStyles = themedStyles((colors) => ({
+  label: { flexGrow: 1, maxWidth: '100%' },
   row: { paddingHorizontal: CARD_PADDING, borderRadius: RADIUS, backgroundColor: colors.card },
 }));

@@ -45,7 +45,8 @@ export function CommuteCard() {
   const { open } = useModuleSlot();
   return (
     <CardFrame
-      state={state}
+      // The heading has no room for Retry beside the swap. The engine tries again by itself.
+      state={claims && state.status === 'stale' ? { ...state, retry: undefined } : state}
       height={SUMMARY_HEIGHT}
       icon={MODES[plan.mode].icon}
       showsAge={!!payloadOf(state) && !claims}

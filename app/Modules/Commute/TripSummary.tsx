@@ -7,9 +7,9 @@ import { Row } from '@Components/Row';
 import { Tag } from '@Components/Tag';
 import { Touchable } from '@Components/Touchable';
 import { CARD_PADDING } from '@Constants/metrics';
+import { useModuleSlot } from '@Contexts/moduleSlot';
 import { useMomentText } from '@Hooks/useMomentText';
 import { notify } from '@Services/notices';
-import { usePreference } from '@Services/Saved/preferences';
 import type { WithData } from '@Types/moduleState';
 import { joinPresent } from '@Utils/text';
 
@@ -20,8 +20,8 @@ import type { Trip } from './tripSource';
 import type { Claims } from './useCommute';
 
 export const SUMMARY_HEIGHT = 48;
-/** With less room than its title needs, the leave-by time takes a line of its own. */
-const LEAVE_BY_WIDTHS = { h24: 100, h12: 120 };
+/** On a narrower card the title drops its AM or PM, which the line below it still has. */
+const FULL_TITLE_WIDTH = 370;
 
 interface TripSummaryProps {
   trip: Trip;
@@ -39,7 +39,7 @@ function declineOffer() {
 
 export function TripSummary({ trip, loaded, claims, offers }: TripSummaryProps) {
   const { fontScale } = useWindowDimensions();
-  const clock = usePreference('clock');
+  const narrow = useModuleSlot().width < FULL_TITLE_WIDTH;
   const leaveBy = claims?.leaveBy;
   return (
     <Row gap={0}>
@@ -56,12 +56,12 @@ export function TripSummary({ trip, loaded, claims, offers }: TripSummaryProps) 
         </Label>
         {claims ? <Traffic {...claims} /> : <Age {...loaded} />}
         {leaveBy && (
-          <View style={[styles.end, { flexBasis: LEAVE_BY_WIDTHS[clock] * fontScale }]}>
+          <View style={[styles.end, { flexBasis: 96 * fontScale }]}>
             <Label variant="answer" tone={leaveBy.tone} style={styles.endText}>
-              {leaveBy.title}
+              {narrow ? leaveBy.title.replace(/ [AP]M$/, '') : leaveBy.title}
             </Label>
             <Label variant="fine" tone="muted" style={styles.endText}>
-              {leaveBy.detail}
+              {narrow ? leaveBy.detail.replace(' · ', '\n') : leaveBy.detail}
             </Label>
           </View>
         )}

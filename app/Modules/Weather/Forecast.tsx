@@ -12,11 +12,12 @@ import { HourStrip } from './HourStrip';
 import { RainBars } from './RainBars';
 import type { Briefing } from './useBriefing';
 
-/** With more tags than this, the line has no room left to say when. */
-const MAX_TAGS_BESIDE_TIME = 2;
+/** The card widths from which the advice has room for a second tag, and the bars for their full size. */
+const TWO_TAGS_WIDTH = 370;
+const FULL_BARS_WIDTH = 340;
 
 export function Forecast({ briefing }: { briefing: Briefing }) {
-  const { open, toggle } = useModuleSlot();
+  const { open, toggle, width } = useModuleSlot();
   const { fontScale } = useWindowDimensions();
   const { temperature, text, high, low, feels, hours, advice } = briefing;
   const range = joinPresent(' ', high && `H ${high}`, low && `L ${low}`);
@@ -33,35 +34,43 @@ export function Forecast({ briefing }: { briefing: Briefing }) {
         <Row wrap gap={10}>
           <Label variant="hero">{temperature}</Label>
           <View style={[styles.day, { flexBasis: 100 * fontScale }]}>
-            {!!text && (
-              <Label variant="line" numberOfLines={open || fontScale > 1 ? undefined : 1}>
-                {text}
-              </Label>
-            )}
+            {!!text && <Label variant="line">{text}</Label>}
             {!!figures && (
               <Label variant="fine" tone="muted">
                 {figures}
               </Label>
             )}
           </View>
-          <RainBars hours={hours} />
+          <RainBars hours={hours} narrow={width < FULL_BARS_WIDTH} />
         </Row>
-        {advice && <AdviceLine advice={advice} open={open} />}
+        {advice && (
+          <AdviceLine
+            advice={advice}
+            saysWhen={open || advice.tags.length <= (width < TWO_TAGS_WIDTH ? 1 : 2)}
+          />
+        )}
       </Touchable>
       {open && <HourStrip hours={hours} />}
     </>
   );
 }
 
-const AdviceLine = ({ advice: { line, tags, when }, open }: { advice: Advice; open: boolean }) => (
-  <Row wrap gap={3}>
+/** Where tags leave no room to say when, the bars show it. */
+const AdviceLine = ({
+  advice: { line, tags, when },
+  saysWhen,
+}: {
+  advice: Advice;
+  saysWhen: boolean;
+}) => (
+  <Row wrap gap={2}>
     <Label variant="answer" style={styles.line}>
       {line}
     </Label>
     {tags.map((hazard) => (
       <Tag key={hazard} text={hazard} tone="warning" />
     ))}
-    {!!when && (open || tags.length <= MAX_TAGS_BESIDE_TIME) && (
+    {!!when && saysWhen && (
       <Label variant="fine" tone="muted" style={styles.when}>
         {when}
       </Label>
@@ -73,5 +82,5 @@ const styles = StyleSheet.create({
   summary: { gap: 3 },
   day: { flexGrow: 1, flexShrink: 1 },
   line: { flexShrink: 1, marginRight: 1 },
-  when: { marginLeft: 'auto' },
+  when: { marginLeft: 'auto', fontSize: 11 },
 });

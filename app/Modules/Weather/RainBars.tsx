@@ -12,14 +12,17 @@ const [MIN_HEIGHT, MAX_HEIGHT] = [2, 24];
 const MIN_BARS = 6;
 
 /** Each hour's chance of precipitation. The advice and the open card say the same in words. */
-export function RainBars({ hours }: { hours: ForecastHour[] }) {
+export function RainBars({ hours, narrow }: { hours: ForecastHour[]; narrow: boolean }) {
   const styles = useStyles();
   const clock = usePreference('clock');
   if (hours.length < MIN_BARS) return null;
-  const ticks = hours.filter((_, at) => [0, hours.length >> 1, hours.length - 1].includes(at));
+  const ticks = hours.filter(
+    (_, at) =>
+      at === 0 || at === hours.length - 1 || (!narrow && at === Math.floor(hours.length / 2)),
+  );
 
   return (
-    <View aria-hidden testID="rain-bars" style={styles.chart}>
+    <View aria-hidden testID="rain-bars" style={[styles.chart, narrow && styles.narrow]}>
       <Row gap={2} style={styles.bars}>
         {hours.map((hour) => {
           const chance = chanceInHour(hour) ?? 0;
@@ -47,6 +50,7 @@ export function RainBars({ hours }: { hours: ForecastHour[] }) {
 
 const useStyles = themedStyles((colors) => ({
   chart: { width: 94, gap: 2 },
+  narrow: { width: 70 },
   bars: { height: MAX_HEIGHT, alignItems: 'flex-end' },
   bar: { flex: 1, borderRadius: 2, backgroundColor: colors.weather },
   faint: { opacity: 0.35 },
