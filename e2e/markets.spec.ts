@@ -5,6 +5,8 @@ import { centreOf, glide, mouseOn, swipe } from './support/touch';
 
 const MARKETS_FIRST = { modules: [{ id: 'markets', enabled: true, position: 0 }] };
 
+const DATE = /(\d+ \w{3}|\w{3} \d+,) \d{4}/;
+
 async function expectPage(page, index, assets = ASSETS) {
   await expect(page.getByTestId(`markets-dot-${index}`)).toHaveAttribute('aria-selected', 'true');
   const left = async (id) => Math.round((await page.getByTestId(id).boundingBox()).x);
@@ -20,6 +22,7 @@ test.beforeEach(async ({ page, server, providers }) => {
   providers.setPrice('SPX', 6012.34);
   await page.clock.install();
   await openSavedBoard(page, server.url, MARKETS_FIRST);
+  await expect(page.getByTestId('carousel-content-container')).toBeVisible();
   await expectPage(page, 0);
 });
 
@@ -71,6 +74,7 @@ test('a page that is dropped without a flick settles on the nearer side', async 
 });
 
 test('a vertical drag that starts on the card scrolls the board', async ({ page, finger }) => {
+  await page.setViewportSize({ width: 390, height: 480 });
   await swipe(finger, page.getByTestId('markets-pager'), { x: 4, y: -120 });
   await expect
     .poll(() => page.getByTestId('board').evaluate(({ scrollTop }) => scrollTop))
@@ -113,11 +117,11 @@ test('the sheet changes range, reads the chart under a finger, and switches asse
 
   const from = await centreOf(page.getByTestId('asset-chart'));
   await finger.down(from);
-  await expect(readout).toContainText(/\d+ \w{3} \d{4}/);
+  await expect(readout).toContainText(DATE);
   const middle = await readout.textContent();
   await glide(finger, from, { x: -140 });
   await expect(readout).not.toHaveText(middle);
-  await expect(readout).toContainText(/\d+ \w{3} \d{4}/);
+  await expect(readout).toContainText(DATE);
   // Lifted in motion, it would count as a fling, and Chromium would swallow the next tap.
   await page.waitForTimeout(300);
   await finger.up();
@@ -127,10 +131,40 @@ test('the sheet changes range, reads the chart under a finger, and switches asse
   await expect(page.getByRole('heading', { name: 'Gold' })).toBeVisible();
   await page.context().setOffline(true);
   await page.getByRole('radio', { name: '1Y' }).tap();
-  await expect(page.getByRole('dialog')).toContainText('Offline — no data yet');
+  await expect(page.getByRole('dialog')).toContainText('No network');
   await swipe(finger, button(page, 'Close sheet'), { y: 500 });
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expectPage(page, 2);
+});
+
+test('picking a low row in the sheet brings its name and chart into view', async ({ page }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await page.getByTestId('markets-pager').tap();
+  await expect(page.getByTestId('asset-chart')).toBeInViewport({ ratio: 1 });
+  const silver = page.getByRole('radio', { name: /^Silver/ });
+  await silver.scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('asset-heading')).not.toBeInViewport();
+  await silver.tap();
+  await expect(page.getByRole('heading', { name: 'Silver' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('asset-chart')).toBeInViewport({ ratio: 1 });
+});
+
+test('the strip scrolls under a finger to the tenth asset, and a tap turns to it', async ({
+  page,
+  finger,
+}) => {
+  const silver = page.getByTestId('markets-move-SILVER');
+  await expect(async () => {
+    await swipe(finger, page.getByTestId('markets-strip'), { x: -300 });
+    await expect(silver).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+  await expectPage(page, 0);
+  await expect(async () => {
+    // A tap during the fling only stops it.
+    await silver.tap();
+    await expect(silver).toHaveCount(0, { timeout: 1000 });
+  }).toPass();
+  await expectPage(page, 9);
 });
 
 test('assets are added, reordered and removed, and the page stays on its own', async ({

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Chart } from '@Components/Chart';
 import { Icon } from '@Components/Icon';
@@ -8,10 +8,12 @@ import { Row } from '@Components/Row';
 import { Tag } from '@Components/Tag';
 import { Touchable } from '@Components/Touchable';
 import { themedStyles } from '@Hooks/useTheme';
+import { joinPresent } from '@Utils/text';
 
+import { useTextScale } from './textScale';
 import { useQuoteText } from './useQuoteText';
 import type { WatchedAsset } from './watchlist';
-import { absenceText, joined, type QuoteText, spokenQuote } from './wording';
+import { absenceText, type QuoteText, spokenQuote } from './wording';
 
 const SPARK = { width: 56, height: 26 };
 /** What the name, price and change need at normal text size. */
@@ -30,7 +32,7 @@ interface QuoteRowProps {
 export const QuoteRow = memo(function QuoteRow({ asset, width, chosen, onPress }: QuoteRowProps) {
   const styles = useStyles();
   const { state, moment, text } = useQuoteText(asset);
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const brief = text?.change?.brief;
   const hasRoom = width - WORDS_WIDTH * fontScale >= SPARK.width;
   return (
@@ -79,9 +81,10 @@ export const QuoteRow = memo(function QuoteRow({ asset, width, chosen, onPress }
 
 /** What the figures alone would hide: an unusual unit, or that they are not live. */
 function Caveats({ text: { unit = '', time, delayed, pastDay, stale } }: { text: QuoteText }) {
-  const words = joined(
-    [!CURRENCY_CODE.test(unit) && unit, (delayed ?? pastDay ?? stale) && time],
+  const words = joinPresent(
     ' · ',
+    !CURRENCY_CODE.test(unit) && unit,
+    (delayed ?? pastDay ?? stale) && time,
   );
   if (!words) return null;
   return (

@@ -7,7 +7,7 @@ import { countText } from '@Utils/lists';
 import { cardHeight } from './Card/layout';
 import { MarketsCard } from './Card/MarketsCard';
 import { MarketsTile } from './MarketsTile';
-import { watchStarterAssets } from './starterAssets';
+import { watchDemoAssets } from './starterAssets';
 import { quotesSource } from './useQuotes';
 import { watchlist } from './watchlist';
 
@@ -40,5 +40,5 @@ export const markets: BoardModule = {
     const { length } = watchlist.use();
     return length > 0 ? countText(length, 'asset') : 'Needs setup';
   },
-  fillDemo: watchStarterAssets,
+  fillDemo: watchDemoAssets,
 };

@@ -5,6 +5,7 @@ import { format } from 'date-fns/format';
 import { DAY } from '@Constants/durations';
 import type { Tone } from '@Constants/palette';
 import { dateText } from '@Utils/locale';
+import { joinPresent } from '@Utils/text';
 import { type Clock, isoDay, momentText, wallClock } from '@Utils/time';
 
 import { describeChange, priceText } from './figures';
@@ -89,34 +90,27 @@ export function absenceText(state: QuoteState) {
   return state.status === 'error' ? state.message : 'Loading';
 }
 
-export const joined = (parts: (string | false | undefined)[], separator: string) =>
-  parts.filter(Boolean).join(separator);
-
 /** All that is known of one asset, for a screen reader. */
 export function spokenQuote(asset: Asset, state: QuoteState, moment: Moment) {
   const text = describeState(asset, state, moment);
   if (!text) return `${asset.displayName}, ${absenceText(state)}`;
   const { moving } = text;
-  return joined(
-    [
-      joined([asset.displayName, text.basis], ' '),
-      joined([text.price, text.quote.unit], ' '),
-      text.change?.spoken,
-      `at ${text.time}`,
-      text.delayed && 'delayed',
-      text.stale && 'stale',
-      moving &&
-        joined(
-          [
-            moving.of,
-            moving.name,
-            moving.change?.brief.spoken,
-            !moving.isCurrent && `at ${moving.time}`,
-          ],
-          ' ',
-        ),
-    ],
+  return joinPresent(
     ', ',
+    joinPresent(' ', asset.displayName, text.basis),
+    joinPresent(' ', text.price, text.quote.unit),
+    text.change?.spoken,
+    `at ${text.time}`,
+    text.delayed && 'delayed',
+    text.stale && 'stale',
+    moving &&
+      joinPresent(
+        ' ',
+        moving.of,
+        moving.name,
+        moving.change?.brief.spoken,
+        !moving.isCurrent && `at ${moving.time}`,
+      ),
   );
 }
 
@@ -124,13 +118,11 @@ export function spokenQuote(asset: Asset, state: QuoteState, moment: Moment) {
 export function spokenMove(asset: Asset, state: QuoteState, moment: Moment) {
   const text = describeState(asset, state, moment);
   if (!text) return `${asset.displayName}: ${absenceText(state)}`;
-  return joined(
-    [
-      asset.displayName,
-      text.change?.brief.spoken ?? text.price,
-      text.pastDay && `on ${dayName(text.pastDay, moment.now, 'EEEE')}`,
-      text.stale ? '(stale)' : text.delayed === 'warning' && '(delayed)',
-    ],
+  return joinPresent(
     ' ',
+    asset.displayName,
+    text.change?.brief.spoken ?? text.price,
+    text.pastDay && `on ${dayName(text.pastDay, moment.now, 'EEEE')}`,
+    text.stale ? '(stale)' : text.delayed === 'warning' && '(delayed)',
   );
 }

@@ -1,10 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { deferred } from '@Components/deferred';
 import { DotRow } from '@Components/DotRow';
 import { CARD_PADDING } from '@Constants/metrics';
 import { keyProps } from '@Utils/keys';
 
+import { TextScaleProbe, useTextScale } from '../textScale';
 import type { WatchedAsset } from '../watchlist';
 import { dotsLayout } from './layout';
 import { QuotePage, type QuotePageProps } from './QuotePage';
@@ -17,7 +18,7 @@ export interface PagesProps extends Pick<QuotePageProps, 'width' | 'onOpen' | 'o
 
 /** The same for the still page and for the pager that takes its place. */
 export function useDots({ assets, index, showPage, width }: PagesProps) {
-  const { size, style } = dotsLayout(width, assets.length, useWindowDimensions().fontScale);
+  const { size, style } = dotsLayout(width, assets.length, useTextScale());
   const labels = assets.map(({ displayName }) => displayName);
   return { style, row: { name: 'markets', labels, index, size, onSelect: showPage } };
 }
@@ -56,6 +57,7 @@ export function AssetPager(props: PagesProps) {
       })}
       style={{ marginHorizontal: -CARD_PADDING }}
     >
+      <TextScaleProbe />
       {/* A new list starts on the right page, rather than sliding there. */}
       <SwipedPages key={assets.map(({ symbol }) => symbol).join()} {...props} />
     </View>

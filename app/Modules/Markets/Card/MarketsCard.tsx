@@ -10,6 +10,7 @@ import { useModuleSlot } from '@Contexts/moduleSlot';
 import { announce } from '@Services/Device/announce';
 import { goTo } from '@Services/navigator';
 import { openSheet } from '@Services/sheets';
+import { joinPresent } from '@Utils/text';
 
 import { QuoteRow } from '../QuoteRow';
 import { SessionNote } from '../SessionNote';
@@ -17,7 +18,7 @@ import { watchStarterAssets } from '../starterAssets';
 import { useAllQuotes, useQuoteStates } from '../useQuotes';
 import { useMoment } from '../useQuoteText';
 import { type WatchedAsset, watchlist } from '../watchlist';
-import { describeState, joined, spokenMove, spokenQuote } from '../wording';
+import { describeState, spokenMove, spokenQuote } from '../wording';
 import { AssetPager } from './AssetPager';
 import { CLOSED_HEIGHT } from './layout';
 import { MoveStrip } from './MoveStrip';
@@ -80,12 +81,10 @@ export function MarketsCard() {
   // A page without a quote has no age to show, and must not hide the other pages.
   const state = text ? shown : 'payload' in all ? { ...all, status: 'ready' as const } : all;
   const spoken = () =>
-    joined(
-      [
-        first && spokenQuote(first, stateOf(first.symbol), moment),
-        ...others.map((asset) => spokenMove(asset, stateOf(asset.symbol), moment)),
-      ],
+    joinPresent(
       '; ',
+      first && spokenQuote(first, stateOf(first.symbol), moment),
+      ...others.map((asset) => spokenMove(asset, stateOf(asset.symbol), moment)),
     );
 
   return (

@@ -1,15 +1,17 @@
 import type { ComponentType } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chart } from '@Components/Chart';
 import { Label } from '@Components/Label';
 import { Row } from '@Components/Row';
 import { Tag } from '@Components/Tag';
 import { TEXT_VARIANTS } from '@Constants/typography';
+import { joinPresent } from '@Utils/text';
 
 import { PriceFigure, type PriceFigureProps } from '../PriceFigure';
+import { useTextScale } from '../textScale';
 import type { WatchedAsset } from '../watchlist';
-import { joined, type QuoteText } from '../wording';
+import { type QuoteText } from '../wording';
 import { dotsLayout, pageLayout, SPARK_GAP, widthOf } from './layout';
 
 const SPARK_HEIGHT = 48;
@@ -29,7 +31,7 @@ interface QuoteFiguresProps {
 }
 
 export function AssetName({ asset }: { asset: WatchedAsset }) {
-  const mayWrap = useWindowDimensions().fontScale > 1;
+  const mayWrap = useTextScale() > 1;
   return (
     <Label variant="answer" numberOfLines={mayWrap ? undefined : 1} style={styles.name}>
       {asset.displayName}
@@ -40,9 +42,9 @@ export function AssetName({ asset }: { asset: WatchedAsset }) {
 /** A page's three lines and its sparkline. */
 export function QuoteFigures(props: QuoteFiguresProps) {
   const { asset, text, width, count, inView, Price = PriceFigure } = props;
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useTextScale();
   const wrap = fontScale > 1;
-  const note = joined([joined([text.unit, text.basis], ' '), text.time], ' · ');
+  const note = joinPresent(' · ', joinPresent(' ', text.unit, text.basis), text.time);
   const change = text.change?.full ?? 'Change unknown';
   const heading =
     Math.min(widthOf(asset.displayName, TEXT_VARIANTS.answer.fontSize), NAME_WIDTH) +
@@ -109,7 +111,9 @@ function MovingLine({ moving, showsPrice, room }: MovingLineProps) {
   const brief = moving.change?.brief;
   const details = [moving.of, showsPrice && `at ${moving.price}`, !moving.isCurrent && moving.time];
   const fits = (words: string) => widthOf(words, TEXT_VARIANTS.fine.fontSize) <= room;
-  const detail = [joined(details, ' · '), joined(details.slice(0, 2), '')].find(fits);
+  const detail = [joinPresent(' · ', ...details), joinPresent('', ...details.slice(0, 2))].find(
+    fits,
+  );
   return (
     <Row wrap spread testID="markets-moving" style={styles.moving}>
       <Label variant="fine" tone="muted">

@@ -9,13 +9,15 @@ import { StaleNote } from '@Components/StaleNote';
 import { Tag } from '@Components/Tag';
 import { GUTTER, SHEET_PADDING } from '@Constants/metrics';
 import { useColumnWidth } from '@Hooks/useColumnWidth';
+import { scrollSheetToTop } from '@Services/sheets';
+import { joinPresent } from '@Utils/text';
 
 import { dayFiguresOf } from '../dayFigures';
 import { QuoteRow } from '../QuoteRow';
 import { SessionNote } from '../SessionNote';
 import { useQuoteText } from '../useQuoteText';
 import { type WatchedAsset, watchlist } from '../watchlist';
-import { absenceText, dayName, isFuturesBased, joined } from '../wording';
+import { absenceText, dayName, isFuturesBased } from '../wording';
 import { HistoryPanel } from './HistoryPanel';
 
 const KIND_NAMES: Record<AssetKind, string> = {
@@ -42,6 +44,7 @@ export function AssetSheet({ symbol: opened, onSwitch }: AssetSheetProps) {
     (other: WatchedAsset) => {
       setSymbol(other.symbol);
       onSwitch(other.position);
+      scrollSheetToTop();
     },
     [onSwitch],
   );
@@ -72,7 +75,7 @@ function Heading({ asset }: { asset: WatchedAsset }) {
   const { state, text } = useQuoteText(asset);
   const { kind, detail } = asset;
   // A commodity's detail begins with its kind.
-  const about = kind === 'commodity' ? detail : joined([KIND_NAMES[kind], detail], ' · ');
+  const about = kind === 'commodity' ? detail : joinPresent(' · ', KIND_NAMES[kind], detail);
   return (
     <View testID="asset-heading" style={styles.heading}>
       <Label variant="subtitle" role="heading">
@@ -116,7 +119,7 @@ function Figures({ asset }: { asset: WatchedAsset }) {
       )}
       {moving && (
         <Figure
-          name={joined([moving.of, moving.name, moving.time], ' · ')}
+          name={joinPresent(' · ', moving.of, moving.name, moving.time)}
           figure={moving.price}
           change={moving.change}
         />
