@@ -1,5 +1,6 @@
 import { getArrangement, shownModules } from '@Modules/arrangement';
 import { provideChunks } from '@Routes/chunks';
+import { inDemo } from '@Services/Backend/demo';
 import { trackPresence } from '@Services/Device/presence';
 import { startEngine } from '@Services/Engine/engine';
 import { queryClient } from '@Services/Engine/queryClient';
@@ -21,12 +22,13 @@ function forgetWhatIsShown() {
   queryClient.removeQueries({ queryKey: ['lookUp'] });
 }
 
-/** Delete data, in this tab or another, is the only way back to onboarding. */
-function forgetOnDeletion() {
-  let was = isOnboarded();
+/** The board goes when the demo comes or goes, and when Delete data, in any tab, ends it. */
+function forgetWithTheBoard() {
+  const board = () => isOnboarded() && (inDemo() ? 'demo' : 'live');
+  let was = board();
   return onStoreChange(() => {
-    if (was && !isOnboarded()) forgetWhatIsShown();
-    was = isOnboarded();
+    if (was && was !== board()) forgetWhatIsShown();
+    was = board();
   });
 }
 
@@ -37,7 +39,7 @@ export function startApp() {
     followOtherTabs(),
     trackPresence(),
     startEngine(activeSources),
-    forgetOnDeletion(),
+    forgetWithTheBoard(),
   ];
   return () => {
     stops.forEach((stop) => stop());
