@@ -54,7 +54,7 @@ interface Encoded {
 const lastMinutes = () =>
   new LRUCache<string, Body>({
     max: 2000,
-    maxSize: 3_000_000,
+    maxSize: 2_000_000,
     sizeCalculation: ({ json }, key) => json.length + key.length,
     ttl: MINUTE,
     ttlAutopurge: true,

@@ -6,7 +6,7 @@ import type { Digest } from './feedWorker';
 
 const MAX_PARSE_MS = 4 * SECOND;
 /** Enough for 5 MB of the shortest items. */
-const HEAP_LIMITS = { maxOldGenerationSizeMb: 72, maxYoungGenerationSizeMb: 6 };
+const HEAP_LIMITS = { maxOldGenerationSizeMb: 60, maxYoungGenerationSizeMb: 3 };
 /** Nearly every real feed is smaller. */
 const USUAL_MAX_BYTES = 512 * 1024;
 
