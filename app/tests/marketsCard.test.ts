@@ -10,6 +10,7 @@ import {
   launch,
   setOnline,
   setUpBoard,
+  setWindow,
   tap,
   texts,
   tile,
@@ -85,6 +86,22 @@ test('open, it lists every asset with sparkline, price and change, and a row ope
   expect(apple.findAll(({ props }) => props.values)).not.toEqual([]);
   await tap('markets-row-SHARE:AAPL');
   expect(screen.getByRole('heading', { name: 'Apple' })).toBeOnTheScreen();
+});
+
+test.each([320, 360, 375])('at %i points the rows keep their sparklines', async (width) => {
+  setWindow(width);
+  await openMarkets({ spark: [101, 102] });
+  await tap('expand-markets');
+  expect(screen.getByTestId('markets-row-SPX').findAll(({ props }) => props.values)).not.toEqual(
+    [],
+  );
+});
+
+test("with large text the market's state is on the page, where it cannot wrap the heading", async () => {
+  setWindow(320, 2);
+  await openMarkets(closed());
+  expect(texts('expand-markets')).toEqual([]);
+  expect(texts('markets-page-SPX')).toContain('Closed · opens 14:30');
 });
 
 test('a quote that is hours old in a session has its time and tag wherever it shows', async () => {

@@ -15,10 +15,20 @@ import { useQuoteText } from './useQuoteText';
 import type { WatchedAsset } from './watchlist';
 import { absenceText, type QuoteText, spokenQuote } from './wording';
 
-const SPARK = { width: 56, height: 26 };
-/** What the name, price and change need at normal text size. */
-const WORDS_WIDTH = 280;
+const SPARK = { least: 40, most: 56, height: 26 };
+const NAME_WIDTH = 122;
+const FIGURE_WIDTH = 74;
+const GAP = 6;
 const CURRENCY_CODE = /^[A-Z]{3}$/;
+
+/** On a narrow phone the change goes under the price, so that the sparkline can stay. */
+function rowLayout(width: number, fontScale: number) {
+  const leftBy = (figures: number) =>
+    width - GAP - (NAME_WIDTH + figures * (FIGURE_WIDTH + GAP)) * fontScale;
+  const stacked = fontScale <= 1 && leftBy(2) < SPARK.least;
+  const left = Math.min(leftBy(stacked ? 1 : 2), SPARK.most);
+  return { stacked, sparkWidth: left >= SPARK.least ? Math.floor(left) : 0 };
+}
 
 interface QuoteRowProps {
   asset: WatchedAsset;
@@ -34,7 +44,7 @@ export const QuoteRow = memo(function QuoteRow({ asset, width, chosen, onPress }
   const { state, moment, text } = useQuoteText(asset);
   const fontScale = useTextScale();
   const brief = text?.change?.brief;
-  const hasRoom = width - WORDS_WIDTH * fontScale >= SPARK.width;
+  const { stacked, sparkWidth } = rowLayout(width, fontScale);
   return (
     <Touchable
       testID={`markets-row-${asset.symbol}`}
@@ -55,20 +65,23 @@ export const QuoteRow = memo(function QuoteRow({ asset, width, chosen, onPress }
       </View>
       {text ? (
         <>
-          {hasRoom && text.quote.spark && (
+          {sparkWidth > 0 && text.quote.spark && (
             <Chart
               values={text.quote.spark}
               baseline={text.quote.previousClose}
               tone={text.change?.tone ?? 'muted'}
-              {...SPARK}
+              width={sparkWidth}
+              height={SPARK.height}
             />
           )}
-          <Label variant="line" style={[styles.figure, styles.price]}>
-            {text.price}
-          </Label>
-          <Label variant="cardTitle" tone={brief?.tone ?? 'muted'} style={styles.figure}>
-            {brief ? brief.arrow + brief.text : '–'}
-          </Label>
+          <View style={stacked ? undefined : [styles.beside, fontScale > 1 && styles.spread]}>
+            <Label variant="line" style={[styles.figure, styles.price]}>
+              {text.price}
+            </Label>
+            <Label variant="cardTitle" tone={brief?.tone ?? 'muted'} style={styles.figure}>
+              {brief ? brief.arrow + brief.text : '–'}
+            </Label>
+          </View>
         </>
       ) : (
         <Label variant="fine" tone="muted">
@@ -102,14 +115,16 @@ const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: GAP,
     paddingVertical: 3,
     borderTopWidth: 1,
     borderTopColor: colors.line,
   },
-  wraps: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  wraps: { flexWrap: 'wrap' },
+  beside: { flexDirection: 'row', alignItems: 'center', columnGap: GAP },
+  spread: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
   name: { flex: 1 },
   ownLine: { flexBasis: '100%' },
-  figure: { minWidth: 66, textAlign: 'right' },
-  price: { minWidth: 74, fontSize: 13.5 },
+  figure: { minWidth: FIGURE_WIDTH, textAlign: 'right' },
+  price: { fontSize: 13.5 },
 }));

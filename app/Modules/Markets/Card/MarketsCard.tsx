@@ -15,6 +15,7 @@ import { joinPresent } from '@Utils/text';
 import { QuoteRow } from '../QuoteRow';
 import { SessionNote } from '../SessionNote';
 import { watchStarterAssets } from '../starterAssets';
+import { useTextScale } from '../textScale';
 import { useAllQuotes, useQuoteStates } from '../useQuotes';
 import { useMoment } from '../useQuoteText';
 import { type WatchedAsset, watchlist } from '../watchlist';
@@ -73,6 +74,8 @@ export function MarketsCard() {
   const all = useAllQuotes();
   const stateOf = useQuoteStates();
   const moment = useMoment();
+  // Large text would wrap the heading on some pages only, so the pages then say it themselves.
+  const hasRoomForSession = useTextScale() <= 1;
 
   const [first, ...others] = assets;
   const current = assets[index];
@@ -91,7 +94,7 @@ export function MarketsCard() {
     <CardFrame<unknown>
       state={state}
       height={CLOSED_HEIGHT}
-      note={text?.isOpen ? <SessionNote text={text} /> : text?.session}
+      note={hasRoomForSession && (text?.isOpen ? <SessionNote text={text} /> : text?.session)}
       spoken={spoken}
       setup={<Setup />}
     >

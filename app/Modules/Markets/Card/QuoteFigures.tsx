@@ -9,6 +9,7 @@ import { TEXT_VARIANTS } from '@Constants/typography';
 import { joinPresent } from '@Utils/text';
 
 import { PriceFigure, type PriceFigureProps } from '../PriceFigure';
+import { SessionNote } from '../SessionNote';
 import { useTextScale } from '../textScale';
 import type { WatchedAsset } from '../watchlist';
 import { type QuoteText } from '../wording';
@@ -89,6 +90,7 @@ export function QuoteFigures(props: QuoteFiguresProps) {
           />
         )}
       </Row>
+      {wrap && <SessionNote text={text} />}
       {text.moving && (
         <MovingLine
           moving={text.moving}

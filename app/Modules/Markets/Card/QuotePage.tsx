@@ -69,7 +69,8 @@ const PageContent = memo(function PageContent(props: PageContentProps) {
         {text ? <QuoteFigures {...figures} text={text} /> : <NoQuote asset={asset} state={state} />}
       </Touchable>
       {state.status === 'error' && state.retry && (
-        <LinkButton title="Retry" onPress={state.retry} style={styles.retry} />
+        // Pages out of sight must take no focus. A keyboard finds Retry in the sheet.
+        <LinkButton title="Retry" tabIndex={-1} onPress={state.retry} style={styles.retry} />
       )}
     </Row>
   );
