@@ -22,6 +22,7 @@ for (const [name, before, closes, price, kept] of [
   ['a crash stays', 8000, [8010, 200, 190], 190],
   ['a crash in the last bar stays', 8000, [8010, 8020, 200], 200],
   ['a split after the first bar stays', 8000, [8010, 80, 81], 81],
+  ['each step of a collapse stays', 8000, [8010, 200, 5], 5],
   ['a sharp dip stays', 8000, [8010, 3000, 7900], 7900],
 ]) {
   test(`in chart and sparkline, ${name}`, async (t) => {
