@@ -3,7 +3,9 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { test } from 'node:test';
 
+import { FeedParsers } from '../src/news/parsers';
 import { generateFeeds, HEAVY_FEEDS } from '../support/feeds';
+import { item, rss } from './feeds';
 import { startBoard } from './harness';
 
 async function listening(t, options) {
@@ -33,6 +35,26 @@ test('a feed past the memory cap fails alone, and the next large one is read', a
   assert.equal((await get('/news?sources=feed-0')).status, 502);
   assert.match(log[0], /feed-0 takes too much time or memory/);
   assert.equal((await get('/news?sources=feed-1')).body.length, 10);
+});
+
+test('large feeds are read one straight after another', async (t) => {
+  const { get } = await startBoard(t, { feeds: generateFeeds(3, 3000) });
+  for (const id of ['feed-0', 'feed-1', 'feed-2']) {
+    assert.equal((await get(`/news?sources=${id}`)).body.length, 10);
+  }
+});
+
+test('a parse that outlasts its time is ended, and the next feed is read', async (t) => {
+  const parsers = await FeedParsers.start();
+  t.after(() => parsers.close());
+  const feed = Buffer.from(rss(item()));
+  await parsers.warmUp();
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const overdue = parsers.digest(feed, 'https://news.example');
+  t.mock.timers.tick(4000);
+  t.mock.timers.reset();
+  await assert.rejects(overdue, /timed out/);
+  assert.equal((await parsers.digest(feed, 'https://news.example')).newest.length, 1);
 });
 
 test('a request that drips its body is cut off at the timeout', { timeout: 10_000 }, async (t) => {

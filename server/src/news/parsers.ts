@@ -13,38 +13,39 @@ const USUAL_MAX_BYTES = 512 * 1024;
 const REHEARSAL_ITEM = `<item><title>A <![CDATA[<b>title</b>]]> &amp; more</title>
   <link>/story</link><pubDate>Mon, 06 Jul 2026 08:00:00 GMT</pubDate></item>`;
 
+const oneThread = (code: string) =>
+  pool(code, {
+    maxWorkers: 1,
+    workerType: 'thread',
+    workerThreadOpts: { eval: true, execArgv: [], resourceLimits: HEAP_LIMITS },
+  });
+
 /** Parses feeds off the server's thread. Large ones have a thread apart, so they delay no other. */
 export class FeedParsers {
   readonly #usual: Pool;
-  readonly #large: Pool;
+  #lastLarge: Promise<unknown> = Promise.resolve();
 
   static async start() {
     return new FeedParsers(await feedWorkerCode());
   }
 
-  private constructor(code: string) {
-    const oneThread = () =>
-      pool(code, {
-        maxWorkers: 1,
-        workerType: 'thread',
-        workerThreadOpts: { eval: true, execArgv: [], resourceLimits: HEAP_LIMITS },
-      });
-    this.#usual = oneThread();
-    this.#large = oneThread();
+  private constructor(private readonly code: string) {
+    this.#usual = oneThread(code);
   }
 
   /** Rejects when the feed takes more than its time or memory; its thread is then replaced. */
   async digest(bytes: Uint8Array, url: string, contentType = '') {
-    const parsers = bytes.length > USUAL_MAX_BYTES ? this.#large : this.#usual;
-    try {
-      return await parsers
-        .exec<Digest>('digest', [bytes, url, contentType, Date.now()])
-        .timeout(MAX_PARSE_MS);
-    } finally {
-      // Ending the thread is the one way to get its memory back.
-      const { idleWorkers, pendingTasks } = this.#large.stats();
-      if (idleWorkers && !pendingTasks) void this.#large.terminate();
-    }
+    const digestIn = async (threads: Pool) =>
+      threads.exec<Digest>('digest', [bytes, url, contentType, Date.now()]).timeout(MAX_PARSE_MS);
+    if (bytes.length <= USUAL_MAX_BYTES) return digestIn(this.#usual);
+
+    // One at a time, each in a new thread: ending it is the one way to get its memory back.
+    const digest = this.#lastLarge.then(() => {
+      const own = oneThread(this.code);
+      return digestIn(own).finally(() => own.terminate(true));
+    });
+    this.#lastLarge = digest.catch(() => undefined);
+    return digest;
   }
 
   /** Starts the thread and compiles the parser before the first visitor has to wait. */
@@ -54,6 +55,6 @@ export class FeedParsers {
   }
 
   async close() {
-    await Promise.all([this.#usual.terminate(true), this.#large.terminate(true)]);
+    await this.#usual.terminate(true);
   }
 }

@@ -78,6 +78,8 @@ export class Allowance {
     }
     clearTimeout(this.#timer);
     if (this.#tickets.size) this.#timer = setTimeout(() => this.#serve(), wakeAt - now + 1);
+    // Clients' addresses are forgotten even if nobody asks again.
+    else if (this.#log.size) this.#timer = setTimeout(() => this.#serve(), MINUTE + SECOND).unref();
   }
 
   /** Every client's first ticket, whoever was served longest ago first; then every second one. */
