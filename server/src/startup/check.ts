@@ -3,6 +3,7 @@ import { muteWarnings } from '../util/log';
 import { explain } from './advice';
 import { probesOf, type Probe } from './probes';
 import { readSettings, type Environment } from './settings';
+import { rehearseCall } from './tuning';
 
 /** Few enough that the times are the providers' own. */
 const AT_ONCE = 6;
@@ -23,7 +24,7 @@ export async function check(environment: Environment, isDemo: boolean) {
   const settings = readSettings(environment);
   const providers = await chooseProviders(settings);
   muteWarnings();
-  await providers.warmUp();
+  await Promise.all([providers.warmUp(), rehearseCall()]);
   if (isDemo) console.log("Checking the demo's providers. None of this is real.");
 
   const probes = probesOf(settings, providers);

@@ -8,7 +8,7 @@ import { SECOND } from '../util/time';
 import { WEB_ROOT } from './files';
 import { readSettings, StartError, type Environment } from './settings';
 import { summary } from './summary';
-import { keepHeapSmall, loadZones } from './tuning';
+import { keepHeapSmall, loadZones, rehearseCall } from './tuning';
 
 /** Longer than any request, and shorter than the 10 s after which Docker kills. */
 const DRAIN_MS = REQUEST_MS + SECOND / 2;
@@ -51,6 +51,6 @@ export async function serve(environment: Environment, isDemo: boolean) {
   drainOnSignal(app);
   keepHeapSmall();
   loadZones();
-  await warmedUp;
+  await Promise.all([warmedUp, rehearseCall()]);
   console.log(summary(settings, (app.server.address() as AddressInfo).port, isDemo));
 }
