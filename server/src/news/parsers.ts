@@ -6,18 +6,24 @@ import type { Digest } from './feedWorker';
 
 const MAX_PARSE_MS = 4 * SECOND;
 /** Enough for 5 MB of the shortest items. */
-const HEAP_LIMITS = { maxOldGenerationSizeMb: 60, maxYoungGenerationSizeMb: 3 };
+const MAX_HEAP_MB = 60;
+/** More room for new objects parses faster. A large feed needs the memory more. */
+const YOUNG_HEAP_MB = { usual: 12, large: 3 };
 /** Nearly every real feed is smaller. */
 const USUAL_MAX_BYTES = 512 * 1024;
 
 const REHEARSAL_ITEM = `<item><title>A <![CDATA[<b>title</b>]]> &amp; more</title>
   <link>/story</link><pubDate>Mon, 06 Jul 2026 08:00:00 GMT</pubDate></item>`;
 
-const oneThread = (code: string) =>
+const oneThread = (code: string, maxYoungGenerationSizeMb: number) =>
   pool(code, {
     maxWorkers: 1,
     workerType: 'thread',
-    workerThreadOpts: { eval: true, execArgv: [], resourceLimits: HEAP_LIMITS },
+    workerThreadOpts: {
+      eval: true,
+      execArgv: [],
+      resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB, maxYoungGenerationSizeMb },
+    },
   });
 
 /** Parses feeds off the server's thread. Large ones have a thread apart, so they delay no other. */
@@ -30,7 +36,7 @@ export class FeedParsers {
   }
 
   private constructor(private readonly code: string) {
-    this.#usual = oneThread(code);
+    this.#usual = oneThread(code, YOUNG_HEAP_MB.usual);
   }
 
   /** Rejects when the feed takes more than its time or memory; its thread is then replaced. */
@@ -41,7 +47,7 @@ export class FeedParsers {
 
     // One at a time, each in a new thread: ending it is the one way to get its memory back.
     const digest = this.#lastLarge.then(() => {
-      const own = oneThread(this.code);
+      const own = oneThread(this.code, YOUNG_HEAP_MB.large);
       return digestIn(own).finally(() => own.terminate(true));
     });
     this.#lastLarge = digest.catch(() => undefined);
