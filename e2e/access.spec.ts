@@ -31,6 +31,9 @@ async function tour(page, url, inspect) {
   await page.getByTestId('markets-page-SPX').tap();
   await stop('Asset sheet', page.getByTestId('asset-chart'));
   await closeSheet();
+  await button(page, 'Change trip').tap();
+  await stop('Trip sheet', page.getByRole('checkbox', { name: 'Monday' }));
+  await closeSheet();
   await page.getByTestId('heading-news').press('Enter');
   await stop('Card menu', button(page, 'Hide'));
   await button(page, 'Hide').tap();
@@ -53,6 +56,9 @@ async function tour(page, url, inspect) {
     await stop(screen, landmark);
     await button(page, 'Back').tap();
   }
+  await button(page, /^Theme/).tap();
+  await stop('Theme', page.getByRole('radio'));
+  await closeSheet();
   await page.getByTestId('settings-delete').tap();
   await stop('Delete data', page.getByTestId('confirm-delete'));
 }

@@ -54,7 +54,8 @@ export function BoardScreen() {
   async function showCard({ id }: BoardModule) {
     const column = idsByColumn.find((ids) => ids.includes(id)) ?? [];
     const offset = measured.heightOf(['banners', ...column.slice(0, column.indexOf(id))]);
-    list.current?.scrollTo(offset, !(await AccessibilityInfo.isReduceMotionEnabled()));
+    const still = await AccessibilityInfo.isReduceMotionEnabled();
+    list.current?.scrollTo(offset, !still);
   }
 
   const renderCard: CardListProps['renderCard'] = ({ module, open, unavailable }, drag) => (

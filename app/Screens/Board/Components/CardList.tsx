@@ -41,6 +41,13 @@ export function CardList(props: CardListProps) {
     return <Draggable {...props} initialOffset={use.offset} />;
   }
   return (
-    <StillCards {...props} onUse={(change) => Object.assign(use, change, { at: Date.now() })} />
+    <StillCards
+      {...props}
+      onUse={(change) => {
+        Object.assign(use, change, { at: Date.now() });
+        // Calls off an exchange that is being prepared.
+        setExchanged(false);
+      }}
+    />
   );
 }

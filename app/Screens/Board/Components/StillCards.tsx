@@ -21,7 +21,10 @@ export function StillCards({
 }: StillCardsProps) {
   const scrollView = useRef<ScrollView>(null);
   useImperativeHandle(ref, () => ({
-    scrollTo: (y, animated) => scrollView.current?.scrollTo({ y, animated }),
+    scrollTo(y, animated) {
+      onUse({ offset: y });
+      scrollView.current?.scrollTo({ y, animated });
+    },
   }));
   return (
     <ScrollView
