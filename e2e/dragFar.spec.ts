@@ -1,7 +1,7 @@
 import { atRest, carryToRow, lifted, nextFrames } from './support/drag';
 import { expect, expectOrder, openSettings, test } from './support/fixtures';
 import { ASSETS, openSavedBoard } from './support/savedBoard';
-import { centreOf, mouseOn } from './support/touch';
+import { centreOf, glide, mouseOn } from './support/touch';
 
 const SYMBOLS = ASSETS.map(({ symbol }) => symbol);
 const [FIRST, MIDDLE, LAST] = [0, 5, 9];
@@ -14,11 +14,12 @@ const MOVES = [
   [FIRST, MIDDLE],
 ];
 
-test.beforeEach(async ({ page, server }) => {
-  await openSavedBoard(page, server.url, { arrangingHint: true });
+test.beforeEach(({ page, server }) => openSavedBoard(page, server.url, { arrangingHint: true }));
+
+async function openAssets(page) {
   await openSettings(page, 'Assets');
   await expectOrder(page, 'asset-row-', SYMBOLS);
-});
+}
 
 for (const screen of [
   { width: 390, height: 844 },
@@ -29,6 +30,7 @@ for (const screen of [
     finger,
   }) => {
     await page.setViewportSize(screen);
+    await openAssets(page);
     const order = [...SYMBOLS];
     for (const [from, to] of MOVES) {
       await carryToRow(page, finger, 'asset', order[from], order[to]);
@@ -48,6 +50,7 @@ test('nothing moves when a row is lifted at the very edge, or when its drag is c
   finger,
 }) => {
   await page.setViewportSize({ width: 375, height: 667 });
+  await openAssets(page);
   const handle = page.getByTestId(`asset-handle-${SYMBOLS[LAST]}`);
   await handle.evaluate((element) => element.scrollIntoView({ block: 'end' }));
   const neighbour = page.getByTestId(`asset-row-${SYMBOLS[MIDDLE]}`);
@@ -69,6 +72,7 @@ test('nothing moves when a row is lifted at the very edge, or when its drag is c
 });
 
 test('a mouse that jumps to the new place in one step drops the row there', async ({ page }) => {
+  await openAssets(page);
   const mouse = mouseOn(page);
   const target = await centreOf(page.getByTestId(`asset-handle-${SYMBOLS[1]}`));
   await mouse.down(await centreOf(page.getByTestId(`asset-handle-${SYMBOLS[4]}`)));
@@ -78,4 +82,38 @@ test('a mouse that jumps to the new place in one step drops the row there', asyn
   await nextFrames(page);
   await mouse.up();
   await expectOrder(page, 'asset-row-', SYMBOLS.toSpliced(4, 1).toSpliced(1, 0, SYMBOLS[4]));
+});
+
+test('cards of any height reach either end of a short board, also after one has grown', async ({
+  page,
+  finger,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await expect(page.getByTestId('markets-dot-9')).toBeVisible();
+  await page.getByTestId('expand-news').tap();
+  await page.getByTestId('expand-markets').tap();
+  const topOf = async (id) => (await page.getByTestId(`card-${id}`).boundingBox()).y;
+
+  async function drag(id, toY, arrived) {
+    const grip = await centreOf(page.getByTestId(`heading-${id}`));
+    await finger.down(grip);
+    await expect(lifted(page)).toHaveCount(1);
+    await glide(finger, grip, { y: toY(grip.y) - grip.y });
+    await expect.poll(arrived).toBe(true);
+    await finger.up();
+    await atRest(page);
+  }
+  const isAbove = (one, other) => async () => (await topOf(one)) < (await topOf(other));
+
+  await drag('markets', () => 100, isAbove('markets', 'weather'));
+  await expectOrder(page, 'card-', ['markets', 'weather', 'commute', 'news', 'calendar']);
+  await drag('weather', () => 660, isAbove('calendar', 'weather'));
+  await expectOrder(page, 'card-', ['markets', 'commute', 'news', 'calendar', 'weather']);
+
+  // Closing a card moves those below it without changing their size.
+  await page.getByTestId('expand-markets').tap();
+  await page.getByTestId('expand-news').tap();
+  await page.getByTestId('board').evaluate((board) => board.scrollTo({ top: 0, y: 0 }));
+  await drag('news', (y) => y - 75, isAbove('news', 'commute'));
+  await expectOrder(page, 'card-', ['markets', 'news', 'commute', 'calendar', 'weather']);
 });
