@@ -4,7 +4,7 @@ import { TextInput } from 'react-native';
 import { CARD_PADDING, RADIUS } from '@Constants/metrics';
 import { TEXT_VARIANTS } from '@Constants/typography';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
-import { rememberTap, type Tap, tapOf } from '@Services/taps';
+import { rememberTap, type Tap, tapOfTouch } from '@Services/taps';
 
 import { IconButton } from './Buttons';
 import { Icon } from './Icon';
@@ -42,7 +42,7 @@ export function SearchField({
 
   return (
     <Row
-      onTouchStart={(event) => (touch.current = tapOf(event))}
+      onTouchStart={(event) => (touch.current = tapOfTouch(event))}
       style={[styles.field, focused && styles.focused]}
     >
       <Icon name="search" tone="muted" />

@@ -1,4 +1,4 @@
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, NativeTouchEvent } from 'react-native';
 import { create } from 'zustand';
 
 /** The second tap of a double tap comes within this many milliseconds, and this many points. */
@@ -15,15 +15,22 @@ export const useRecentTap = create<Tap | undefined>(() => undefined);
 
 export const rememberTap = (tap: Tap | undefined) => useRecentTap.setState(tap, true);
 
-/** Where and when a finger or a mouse pressed. Undefined for a key or a screen reader. */
-export function tapOf(event?: GestureResponderEvent): Tap | undefined {
-  const press: Partial<Record<'pageX' | 'pageY' | 'timestamp' | 'detail', number>> =
-    event?.nativeEvent ?? {};
-  // A browser counts no clicks for a key or a screen reader.
-  if (!event || press.pageX === undefined || press.pageY === undefined || press.detail === 0) {
-    return undefined;
-  }
-  return { x: press.pageX, y: press.pageY, time: press.timestamp ?? event.timeStamp };
+const tapAt = ({ pageX, pageY }: NativeTouchEvent, event: GestureResponderEvent): Tap => ({
+  x: pageX,
+  y: pageY,
+  // A browser spells it the other way.
+  time: event.nativeEvent.timestamp ?? event.timeStamp,
+});
+
+/** Where and when a finger came down. */
+export const tapOfTouch = (event: GestureResponderEvent) =>
+  tapAt(event.nativeEvent.touches[0] ?? event.nativeEvent, event);
+
+/** Undefined for a key or a screen reader, whose press has no spot or, in a browser, no clicks. */
+function tapOfPress(event?: GestureResponderEvent) {
+  const press: Partial<Record<'pageX' | 'detail', number>> = event?.nativeEvent ?? {};
+  const byPointer = event && press.pageX !== undefined && press.detail !== 0;
+  return byPointer ? tapAt(event.nativeEvent, event) : undefined;
 }
 
 const repeats = (first: Tap, second: Tap) =>
@@ -32,7 +39,7 @@ const repeats = (first: Tap, second: Tap) =>
 
 /** False for the second tap of a double tap, which a busy phone delivers before the shield is up. */
 export function acceptPress(event?: GestureResponderEvent): boolean {
-  const tap = tapOf(event);
+  const tap = tapOfPress(event);
   const recent = useRecentTap.getState();
   if (tap && recent && repeats(recent, tap)) return false;
   if (tap) rememberTap(tap);

@@ -61,6 +61,15 @@ test('the shield stays for a moment, or for as long as a second finger rests on 
   expect(shield()).toBeNull();
 });
 
+test('the tap that focuses a field is shielded, since the keyboard moves things under it', async () => {
+  await openBoard({ modules: [] });
+  await openSettings('Places');
+  const field = find('Search for your home');
+  fireEvent(field, 'touchStart', { nativeEvent: { touches: [{ pageX: 120, pageY: 420 }] } });
+  await perform(() => fireEvent(field, 'focus'));
+  expect(shield()).toHaveStyle({ left: 100, top: 400 });
+});
+
 describe('notices', () => {
   async function removeBothPlaces() {
     await openBoard({ modules: [] });

@@ -13,12 +13,13 @@ import {
 
 import { ModuleRowContent } from './Components/ModuleRowContent';
 import { SettingsLinks } from './Components/SettingsLinks';
+import { ThemeButton } from './Components/ThemeButton';
 
 const idOf = ({ module }: ModuleSetting) => module.id;
 
 export function SettingsScreen() {
   return (
-    <Page title="Settings">
+    <Page title="Settings" action={<ThemeButton />}>
       <ReorderList
         name="module"
         items={useArrangement()}

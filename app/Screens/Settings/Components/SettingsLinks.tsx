@@ -12,7 +12,6 @@ import type { SettingsPage } from '@Types/boardModule';
 import { timeOfDayText } from '@Utils/time';
 
 import { DeleteConfirmation } from './DeleteConfirmation';
-import { ThemeRow } from './ThemeRow';
 
 type Link = Omit<SettingsPage, 'Page'>;
 
@@ -62,7 +61,6 @@ export function SettingsLinks() {
       {LINKS.map((link) => (
         <LinkRow key={link.route} {...link} />
       ))}
-      <ThemeRow />
       {userChoosesServer() && <LinkRow {...SERVER_LINK} />}
       <ListRow
         testID="settings-delete"

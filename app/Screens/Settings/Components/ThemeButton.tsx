@@ -1,6 +1,6 @@
+import { IconButton } from '@Components/Buttons';
 import { Choices } from '@Components/Choices';
 import { Label } from '@Components/Label';
-import { ListRow } from '@Components/ListRow';
 import { changePreferences, usePreference } from '@Services/Saved/preferences';
 import { openSheet } from '@Services/sheets';
 
@@ -24,15 +24,10 @@ const ThemeChoice = () => (
   </>
 );
 
-export function ThemeRow() {
-  const theme = usePreference('theme');
-  return (
-    <ListRow
-      title="Theme"
-      icon="contrast-outline"
-      value={THEMES.find(({ value }) => value === theme)?.title}
-      endIcon="chevron-forward"
-      onPress={() => openSheet('Theme', <ThemeChoice />)}
-    />
-  );
-}
+export const ThemeButton = () => (
+  <IconButton
+    title="Theme"
+    icon="contrast-outline"
+    onPress={() => openSheet('Theme', <ThemeChoice />)}
+  />
+);
