@@ -48,11 +48,13 @@ async function rewind(store: Store) {
   const frame = () => new Promise(requestAnimationFrame);
   const dismiss = () => document.querySelector<HTMLElement>('[aria-label=Dismiss]');
   for (await frame(); dismiss(); await frame()) dismiss()?.click();
-  const depth = history.state.trail.length;
-  if (depth > 0) history.go(-depth);
-  while (history.state.trail.length > 0) await frame();
+  const covered = () => document.querySelector('[role=dialog], [aria-label=Back]');
+  if (covered()) {
+    while (!history.state?.trail.length) await frame();
+    history.go(-history.state.trail.length);
+  }
+  while (covered()) await frame();
   // A sheet may save as it closes.
-  while (document.querySelector('[role=dialog]')) await frame();
   await frame();
   localStorage.clear();
   Object.assign(localStorage, store);

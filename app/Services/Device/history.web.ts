@@ -18,59 +18,69 @@ function trailOnScreen(): Trail {
   return [...screens.map(({ name }) => name), ...(useSheet.getState() ? [SHEET] : [])];
 }
 
-function sharedLength(one: Trail, other: Trail) {
-  const parting = one.findIndex((name, depth) => name !== other[depth]);
-  return parting < 0 ? one.length : parting;
-}
-
 /** A closed sheet stays closed, and so does a screen that the stack does not have now. */
 function show(trail: Trail) {
   const state = stack();
   if (!state) return;
   closeSheet();
-  const kept = sharedLength(trailOnScreen(), trail);
-  const added = trail.slice(kept).filter((name) => state.routeNames.includes(name));
-  const routes = [
-    ...state.routes.slice(0, kept + 1).map(({ key, name }) => ({ key, name })),
-    ...added.map((name) => ({ name })),
-  ];
+  const names = trail.filter((name) => state.routeNames.includes(name));
+  // A screen that keeps its key keeps its state.
+  const keyOf = (name: string) => state.routes.find((route) => route.name === name)?.key;
+  const routes = [...state.routes.slice(0, 1).map(({ name }) => name), ...names].map((name) => ({
+    name,
+    key: keyOf(name),
+  }));
   navigatorRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
 }
 
 /**
- * Gives each screen and sheet an entry in the browser's history, for Back and Forward. The
- * address stays the same, because paths such as /places are the API's, and a reload opens the Board.
+ * Gives each depth of screens and sheets an entry in the browser's history, for Back and Forward.
+ * The address stays the same, because paths such as /places are the API's.
+ *
+ * Closing something in the app leaves its entry for the next Back to skip. Going back at once
+ * would cancel a reload, or a visit to another page, that starts in the same moment.
  */
 export function followHistory() {
-  let goingBack = false;
-  let due: ReturnType<typeof setTimeout> | undefined;
+  let depth = trailInHistory().length;
+  let leaving = false;
 
   function record() {
-    if (goingBack) return;
-    const [recorded, shown] = [trailInHistory(), trailOnScreen()];
-    const shared = sharedLength(recorded, shown);
-    if (shared < recorded.length) {
-      goingBack = true;
-      return history.go(shared - recorded.length);
-    }
-    for (let depth = shared + 1; depth <= shown.length; depth++) {
-      history.pushState({ trail: shown.slice(0, depth) }, '');
-    }
+    const shown = trailOnScreen();
+    const skipping = depth !== trailInHistory().length;
+    if (skipping || shown.length < depth) return;
+    history.replaceState({ trail: shown.slice(0, depth) }, '');
+    while (depth < shown.length) history.pushState({ trail: shown.slice(0, ++depth) }, '');
   }
 
-  // One tap can close a sheet and open a screen.
+  function goBack(arrived: number) {
+    const shown = trailOnScreen();
+    leaving = shown.length === 0;
+    depth = Math.max(0, Math.min(arrived, shown.length - 1));
+    if (depth < arrived) history.go(depth - arrived);
+    if (!leaving) show(shown.slice(0, depth));
+  }
+
+  function arrive() {
+    const arrived = trailInHistory();
+    if (arrived.length < depth) goBack(arrived.length);
+    else if (arrived.length > depth) {
+      depth = arrived.length;
+      show(arrived);
+    }
+    if (leaving && arrived.length === 0) {
+      leaving = false;
+      history.back();
+    }
+    recordSoon();
+  }
+
+  // A turn later, because one tap can close a sheet and open a screen.
+  let due: ReturnType<typeof setTimeout> | undefined;
   function recordSoon() {
     clearTimeout(due);
     due = setTimeout(record);
   }
 
-  function arrive() {
-    if (!goingBack) show(trailInHistory());
-    goingBack = false;
-    recordSoon();
-  }
-
-  history.replaceState({ trail: [] }, '');
   window.addEventListener('popstate', arrive);
   const stops = [
     navigatorRef.addListener('state', recordSoon),
