@@ -15,13 +15,13 @@ export interface Limits {
 /** Leaves a call 2 s of the 9 s in which its request is answered. */
 const MAX_WAIT_MS = 7 * SECOND;
 /** Calls take unequal times to arrive, and the provider counts them when they do. */
-const MARGIN_MS = 30;
+const marginFor = (perMs: number) => Math.min(perMs / 10, SECOND);
 /** Any client may have this many of a minute's calls: a full watchlist and some searching. */
 const ASSURED_CALLS = 30;
 const FIRST_GUESS_CALL_MS = 300;
 
-/** Leave to call, and what to do when the call has ended; or how long to stay away. */
-type Turn = { end(): void; arrivedAt: number } | { retryAfterMs: number };
+/** Leave to call, with what to do as the call goes out and ends; or how long to stay away. */
+type Turn = { sent(): void; end(): void; arrivedAt: number } | { retryAfterMs: number };
 
 interface Ticket {
   waiters: Waiters;
@@ -40,7 +40,7 @@ export class Allowance {
   #timer?: NodeJS.Timeout;
 
   constructor(private readonly limits: Limits) {
-    this.#windowMs = limits.perMs + MARGIN_MS;
+    this.#windowMs = limits.perMs + marginFor(limits.perMs);
     this.#log = new CallLog(Math.max(this.#windowMs, MINUTE));
     this.#appointments = new Appointments(this.#windowMs / limits.calls);
   }
@@ -67,7 +67,7 @@ export class Allowance {
       if (this.pause.leftMs) {
         this.#settle(ticket, { retryAfterMs: this.pause.leftMs });
       } else if (startAt <= now && !isGreedy) {
-        this.#settle(ticket, { end: this.#start(client, now), arrivedAt });
+        this.#settle(ticket, { ...this.#start(client, now), arrivedAt });
       } else if (startAt > lastChance || isGreedy) {
         this.#settle(ticket, { retryAfterMs: this.#appointments.book(client, startAt) });
       } else {
@@ -79,7 +79,8 @@ export class Allowance {
     clearTimeout(this.#timer);
     if (this.#tickets.size) this.#timer = setTimeout(() => this.#serve(), wakeAt - now + 1);
     // Clients' addresses are forgotten even if nobody asks again.
-    else if (this.#log.size) this.#timer = setTimeout(() => this.#serve(), MINUTE + SECOND).unref();
+    else if (this.#log.size)
+      this.#timer = setTimeout(() => this.#serve(), MINUTE + 2 * SECOND).unref();
   }
 
   /** Every client's first ticket, whoever was served longest ago first; then every second one. */
@@ -124,12 +125,16 @@ export class Allowance {
   }
 
   #start(client: string, startedAt: number) {
-    this.#log.add(client, startedAt);
+    const call = this.#log.add(client, startedAt);
     this.#inFlight += 1;
-    return () => {
-      this.#inFlight -= 1;
-      this.#usualCallMs += (Math.max(1, performance.now() - startedAt) - this.#usualCallMs) / 8;
-      if (this.#tickets.size) this.#serve();
+    return {
+      // A call that had to connect first would otherwise arrive close to the one after it.
+      sent: () => void (call.at = performance.now()),
+      end: () => {
+        this.#inFlight -= 1;
+        this.#usualCallMs += (Math.max(1, performance.now() - startedAt) - this.#usualCallMs) / 8;
+        if (this.#tickets.size) this.#serve();
+      },
     };
   }
 

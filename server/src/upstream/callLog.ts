@@ -11,8 +11,10 @@ export class CallLog {
   }
 
   add(client: string, at: number) {
-    this.#calls.push({ at, client });
+    const call = { at, client };
+    this.#calls.push(call);
     this.#clients.set(client, { calls: this.of(client).calls + 1, lastTurn: (this.#turns += 1) });
+    return call;
   }
 
   of(client: string) {

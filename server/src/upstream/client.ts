@@ -34,7 +34,10 @@ export class Upstream {
     if ('retryAfterMs' in turn) throw this.#notAsked(turn.retryAfterMs);
     try {
       const leftMs = turn.arrivedAt + REQUEST_MS - performance.now();
-      const reply = await this.#sendWithin(Math.min(CALL_MS, leftMs), address, call);
+      const reply = await this.#sendWithin(Math.min(CALL_MS, leftMs), address, {
+        ...call,
+        onSent: turn.sent,
+      });
       const { status, headers } = reply;
       if (pauseOn.includes(status)) allowance.pause.begin(status, headers.get('retry-after'));
       else allowance.pause.accepted();

@@ -12,6 +12,8 @@ export interface Call {
   headers?: Record<string, string>;
   /** Sent as JSON in a POST. */
   body?: object;
+  /** Runs once there is a connection, as the request is written. */
+  onSent?(): void;
 }
 
 export interface Reply {
@@ -34,7 +36,7 @@ export const mayRedirect = (from: URL, to: URL) =>
   isPrivateInTransit(to) && isLoopback(from.hostname) === isLoopback(to.hostname);
 
 /** Sees each hop of one call: checks where it leads, and carries cookies set on the way. */
-function overHops(first: URL): Dispatcher.DispatcherComposeInterceptor {
+function overHops(first: URL, { onSent }: Call): Dispatcher.DispatcherComposeInterceptor {
   const jar = new CookieJar();
   let hops = 0;
   return (dispatch) => (options, handler) => {
@@ -47,7 +49,10 @@ function overHops(first: URL): Dispatcher.DispatcherComposeInterceptor {
     return dispatch(
       { ...options, headers },
       {
-        onRequestStart: (...event) => handler.onRequestStart?.(...event),
+        onRequestStart(...event) {
+          onSent?.();
+          handler.onRequestStart?.(...event);
+        },
         onResponseData: (...event) => handler.onResponseData?.(...event),
         onResponseEnd: (...event) => handler.onResponseEnd?.(...event),
         onResponseError: (...event) => handler.onResponseError?.(...event),
@@ -107,7 +112,7 @@ export class Transport {
           ...call.headers,
         },
         body: call.body && JSON.stringify(call.body),
-        dispatcher: this.#agent.compose(overHops(address)),
+        dispatcher: this.#agent.compose(overHops(address, call)),
         signal,
       },
     ).catch((error: Error) => {
