@@ -17,6 +17,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
   return context.resolveRequest({ ...context, ...conditions }, name, platform);
 };
 
+config.transformer.babelTransformerPath = require.resolve('./metroTransformer');
+
 // A module runs when it is first used, so the first frame pays only for what it draws.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

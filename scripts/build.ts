@@ -54,6 +54,7 @@ const run = (command: string, folder: string) =>
     },
   });
 
+/** After the script, which takes longest to get ready. */
 function preloadFonts() {
   const page = join(WEB, 'index.html');
   const links = readdirSync(WEB, { recursive: true, encoding: 'utf8' })
@@ -61,7 +62,7 @@ function preloadFonts() {
     .map(
       (path) => `<link rel="preload" as="font" crossorigin href="/${path.replaceAll(sep, '/')}">`,
     );
-  writeFileSync(page, readFileSync(page, 'utf8').replace('</head>', `${links.join('')}</head>`));
+  writeFileSync(page, readFileSync(page, 'utf8').replace('</body>', `${links.join('')}</body>`));
 }
 
 /** Metro cannot bundle it. */

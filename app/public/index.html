@@ -44,5 +44,6 @@
     <noscript>Morning Board needs JavaScript.</noscript>
     <div id="root"></div>
     <div id="announcer" aria-live="polite"></div>
+    <script src="/warm-up.js"></script>
   </body>
 </html>

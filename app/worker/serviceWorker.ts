@@ -6,6 +6,8 @@ declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. */
 declare const RELEASE: { id: string; files: PrecacheEntry[] };
 
+type InstallEvent = ExtendableEvent & { addRoutes?: (rules: object[]) => Promise<void> };
+
 const CACHE_PREFIX = 'morning-board-';
 const cacheName = CACHE_PREFIX + RELEASE.id;
 /** Files whose name changes with their content. `/assets` itself is a route of the API. */
@@ -20,7 +22,18 @@ const requestWillFetch = async ({ request }: { request: Request }) =>
 const release = new PrecacheController({ cacheName, plugins: [{ requestWillFetch }] });
 release.addToCacheList(RELEASE.files);
 
-self.addEventListener('install', (event) => {
+/** Browsers that can, follow these by themselves, and open the board without waking this worker. */
+const SHORT_CUTS = [
+  {
+    condition: { urlPattern: { pathname: '/(|warm-up.js|manifest.webmanifest)', search: '' } },
+    source: { cacheName },
+  },
+  { condition: { urlPattern: { pathname: '/(_expo|assets)/*.(js|ttf)' } }, source: 'cache' },
+  { condition: { urlPattern: { pathname: '/([a-z\/]+)' } }, source: 'network' },
+];
+
+self.addEventListener('install', (event: InstallEvent) => {
+  void event.addRoutes?.(SHORT_CUTS);
   event.waitUntil(release.install(event).then(() => self.skipWaiting()));
 });
 
