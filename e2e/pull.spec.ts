@@ -42,6 +42,8 @@ for (const [list, withoutParts] of Object.entries(LISTS)) {
     await expect(disc.locator('[role=progressbar]')).toBeVisible();
     await page.clock.fastForward(11_000);
     await expect(disc).toHaveCount(0);
+    // The headline under the finger stayed shut.
+    expect(page.context().pages()).toHaveLength(1);
   });
 }
 
