@@ -12,6 +12,7 @@ const CACHE_PREFIX = 'morning-board-';
 const cacheName = CACHE_PREFIX + RELEASE.id;
 /** Files whose name changes with their content. `/assets` itself is a route of the API. */
 const VERSIONED = /^\/(_expo|assets)\/./;
+const START_UP_SCRIPT = /\/index-\w+\.js$/;
 
 /** What the browser's HTTP cache has under any other name may be out of date. */
 const requestWillFetch = async ({ request }: { request: Request }) =>
@@ -37,8 +38,22 @@ self.addEventListener('install', (event: InstallEvent) => {
   event.waitUntil(release.install(event).then(() => self.skipWaiting()));
 });
 
-// The first visit's tab then finds its map here too, whatever becomes of the server.
-self.addEventListener('activate', (event) => event.waitUntil(self.clients.claim()));
+/**
+ * Chromium compiles all of a script that is stored during an install. For one stored later it keeps
+ * what a real open compiled, which is smaller and runs sooner.
+ */
+async function storeStartUpScriptAgain() {
+  const cache = await caches.open(cacheName);
+  for (const url of release.getCachedURLs().filter((url) => START_UP_SCRIPT.test(url))) {
+    const script = await cache.match(url);
+    if (script) await cache.put(url, script);
+  }
+}
+
+// Once claimed, the first visit's tab finds its map here too, whatever becomes of the server.
+self.addEventListener('activate', (event) => {
+  event.waitUntil(storeStartUpScriptAgain().finally(() => self.clients.claim()));
+});
 
 async function answer(request: Request, kept: Promise<Response | undefined>) {
   const file = await kept;
