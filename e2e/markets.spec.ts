@@ -162,7 +162,7 @@ test('the strip scrolls under a finger to the tenth asset, and a tap turns to it
   await expect(async () => {
     // A tap during the fling only stops it.
     await silver.tap();
-    await expect(silver).toHaveCount(0, { timeout: 1000 });
+    await expect(silver).toBeHidden({ timeout: 1000 });
   }).toPass();
   await expectPage(page, 9);
 });

@@ -1,4 +1,5 @@
 import { type QuoteEntry, quoteEntrySchema } from '@morning-board/contract';
+import { useCallback } from 'react';
 
 import { MINUTE } from '@Constants/durations';
 import { useModuleState } from '@Hooks/useModuleState';
@@ -58,5 +59,5 @@ export const useAllQuotes = () => useModuleState(quotesSource);
 
 export function useQuoteStates() {
   const all = useAllQuotes();
-  return (symbol: string) => stateOfSymbol(all, symbol, retry);
+  return useCallback((symbol: string) => stateOfSymbol(all, symbol, retry), [all]);
 }

@@ -1,16 +1,16 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
 import { deferred } from '@Components/deferred';
 import { Prompt } from '@Components/Prompt';
+import { MINUTE } from '@Constants/durations';
 import { CARD_PADDING } from '@Constants/metrics';
 import { useModuleSlot } from '@Contexts/moduleSlot';
 import { announce } from '@Services/Device/announce';
 import { goTo } from '@Services/navigator';
 import { openSheet } from '@Services/sheets';
-import { joinPresent } from '@Utils/text';
 
 import { QuoteRow } from '../QuoteRow';
 import { SessionNote } from '../SessionNote';
@@ -58,6 +58,21 @@ function usePages(assets: WatchedAsset[]) {
   return { assets, index, showPage, onTurn, onOpen };
 }
 
+/** The first asset in full, then the others' moves. A turn of the page must not write it anew. */
+function useSentence(assets: WatchedAsset[]) {
+  const stateOf = useQuoteStates();
+  const { now, clock } = useMoment();
+  const minute = now - (now % MINUTE);
+  return useMemo(() => {
+    const moment = { now: minute, clock };
+    return assets
+      .map((asset, at) =>
+        (at === 0 ? spokenQuote : spokenMove)(asset, stateOf(asset.symbol), moment),
+      )
+      .join('; ');
+  }, [assets, stateOf, minute, clock]);
+}
+
 const Setup = () => (
   <Prompt message="Start with S&P 500, EUR/USD and Gold">
     <PillButton testID="markets-starter" title="Add these" onPress={watchStarterAssets} />
@@ -69,33 +84,25 @@ export function MarketsCard() {
   const { width, open } = useModuleSlot();
   const pages = usePages(watchlist.use());
   const { assets, index, onTurn, onOpen } = pages;
-  // The strip's turn comes between frames, so that it never stalls a swipe.
-  const stripIndex = useDeferredValue(index);
   const all = useAllQuotes();
   const stateOf = useQuoteStates();
   const moment = useMoment();
   // Large text would wrap the heading on some pages only, so the pages then say it themselves.
   const hasRoomForSession = useTextScale() <= 1;
 
-  const [first, ...others] = assets;
   const current = assets[index];
   const shown = stateOf(current?.symbol ?? '');
   const text = current && describeState(current, shown, moment);
   // A page without a quote has no age to show, and must not hide the other pages.
   const state = text ? shown : 'payload' in all ? { ...all, status: 'ready' as const } : all;
-  const spoken = () =>
-    joinPresent(
-      '; ',
-      first && spokenQuote(first, stateOf(first.symbol), moment),
-      ...others.map((asset) => spokenMove(asset, stateOf(asset.symbol), moment)),
-    );
+  const sentence = useSentence(assets);
 
   return (
     <CardFrame<unknown>
       state={state}
       height={CLOSED_HEIGHT}
       note={hasRoomForSession && (text?.isOpen ? <SessionNote text={text} /> : text?.session)}
-      spoken={spoken}
+      spoken={() => sentence}
       setup={<Setup />}
     >
       {() => (
@@ -113,7 +120,7 @@ export function MarketsCard() {
               ))}
             </View>
           ) : (
-            <MoveStrip assets={assets} index={stripIndex} onTurn={onTurn} />
+            <MoveStrip assets={assets} index={index} onTurn={onTurn} />
           )}
         </>
       )}

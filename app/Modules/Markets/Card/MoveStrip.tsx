@@ -40,9 +40,12 @@ export const MoveStrip = memo(function MoveStrip({ assets, index, onTurn }: Move
         {only ? (
           <DayFigures asset={only} />
         ) : (
-          assets
-            .filter(({ position }) => position !== index)
-            .map((asset) => <Move key={asset.symbol} asset={asset} onTurn={onTurn} />)
+          // Hidden rather than left out, so that a swipe builds nothing.
+          assets.map((asset) => (
+            <View key={asset.symbol} style={asset.position === index && styles.hidden}>
+              <Move asset={asset} onTurn={onTurn} />
+            </View>
+          ))
         )}
       </ScrollView>
     </View>
@@ -114,5 +117,6 @@ const useStyles = themedStyles((colors) => ({
     paddingTop: ABOVE_RULE - 2,
     paddingHorizontal: ITEM_PADDING,
   },
+  hidden: { display: 'none' },
   words: { fontSize: 12.5, lineHeight: 16 },
 }));
