@@ -17,20 +17,21 @@ async function expectClearOfNotice(page, control) {
   expect(overlap).toBeLessThanOrEqual(0);
 }
 
-test('a double tap on Delete data, at the end of Settings, only asks', async ({ page, server }) => {
-  await page.setViewportSize({ width: 390, height: 667 });
+test('a double tap on Delete data only asks, though the answer rises to that very spot', async ({
+  page,
+  server,
+}) => {
   for (const gap of [100, 200, 300]) {
     let spot;
     do {
       await openSavedBoard(page, server.url, HINT_SEEN);
       await openSettings(page);
-      const row = page.getByTestId('settings-delete');
-      await row.evaluate((element) => element.scrollIntoView());
-      spot = await centreOf(row);
-      // Its upper edge is where "Delete everything" comes to stand.
-    } while (!(await doubleTap(page, { ...spot, y: spot.y - 20 }, gap)));
-    await button(page, 'Cancel').tap();
-    await expect(page.getByRole('dialog')).toBeHidden();
+      spot = await centreOf(page.getByTestId('settings-delete'));
+    } while (!(await doubleTap(page, spot, gap)));
+
+    await page.getByTestId('confirm-delete').tap({ trial: true });
+    const answer = await centreOf(page.getByTestId('confirm-delete'));
+    expect(Math.abs(answer.y - spot.y)).toBeLessThan(22);
   }
 });
 
@@ -86,11 +87,13 @@ test("a notice covers neither Delete data nor a sheet's last row", async ({ page
   await expectClearOfNotice(page, page.getByTestId('settings-delete'));
 
   await page.getByTestId('settings-delete').tap();
+  const cancelTop = async () => Math.round((await button(page, 'Cancel').boundingBox()).y);
+  const atRest = 506;
+  await expect.poll(cancelTop).toBe(atRest);
   await expectClearOfNotice(page, button(page, 'Cancel'));
-  const before = await button(page, 'Cancel').boundingBox();
   await page.clock.fastForward(10_000);
   await expect(page.getByTestId('notice')).toHaveCount(0);
-  expect(await button(page, 'Cancel').boundingBox()).toEqual(before);
+  expect(await cancelTop()).toBe(atRest);
 });
 
 test('on a small phone, onboarding shows each title and reason, and Done stays put and clear', async ({

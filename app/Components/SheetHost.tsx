@@ -81,6 +81,9 @@ function OpenSheet({ title, content }: Sheet) {
         accessibilityRole="none"
         accessibilityLabel={null}
         enablePanDownToClose
+        // Room to pull it further would lie below the screen, where a browser can scroll to it.
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         activeOffsetY={DRAG_SLOP}
         failOffsetX={DRAG_SLOP}
         animationConfigs={SLIDE}

@@ -13,20 +13,18 @@ import { keyProps } from '@Utils/keys';
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
-  /** Counts every tap, for a control that people tap quickly on purpose, such as a stepper. */
-  repeatable?: boolean;
 }
 
 /** A thumb-sized button that shows when it is pressed, and takes a double tap as one tap. */
 export function Touchable(props: TouchableProps) {
-  const { style, role = 'button', onPress, repeatable, ...pressable } = props;
+  const { style, role = 'button', onPress, ...pressable } = props;
   // A browser presses only buttons with the space bar.
   const spaceBar = role !== 'button' && keyProps({ ' ': onPress });
   return (
     <Pressable
       role={role}
       {...spaceBar}
-      onPress={onPress && ((event) => (repeatable || acceptPress(event)) && onPress())}
+      onPress={onPress && ((event) => acceptPress(event) && onPress())}
       // Otherwise VoiceOver presses by imitating a finger.
       onAccessibilityTap={pressable.disabled ? undefined : onPress}
       {...pressable}
