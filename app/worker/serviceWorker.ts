@@ -26,7 +26,7 @@ release.addToCacheList(RELEASE.files);
 /** Browsers that can, follow these by themselves, and open the board without waking this worker. */
 const SHORT_CUTS = [
   {
-    condition: { urlPattern: { pathname: '/(|warm-up.js|manifest.webmanifest)', search: '' } },
+    condition: { urlPattern: { pathname: '/(|manifest.webmanifest)', search: '' } },
     source: { cacheName },
   },
   { condition: { urlPattern: { pathname: '/(_expo|assets)/*.(js|ttf)' } }, source: 'cache' },
