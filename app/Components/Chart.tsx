@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { tint, type Tone } from '@Constants/palette';
 import { useTheme } from '@Hooks/useTheme';
 import { type ChartBox, plot } from '@Utils/chart';
+
+import { Circle, Path, Svg } from './shapes';
 
 /** Below this height a chart is a sparkline, and is drawn finer. */
 const SPARKLINE_HEIGHT = 60;

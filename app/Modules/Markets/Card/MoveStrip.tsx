@@ -5,6 +5,8 @@ import { Icon } from '@Components/Icon';
 import { Label } from '@Components/Label';
 import { Touchable } from '@Components/Touchable';
 import { CARD_PADDING, TOUCH_TARGET } from '@Constants/metrics';
+import { useModuleSlot } from '@Contexts/moduleSlot';
+import { useChunk } from '@Hooks/useChunk';
 import { themedStyles } from '@Hooks/useTheme';
 
 import { dayFiguresOf } from '../dayFigures';
@@ -17,6 +19,7 @@ const MAX_NAME_LENGTH = 16;
 /** The targets begin this far above the rule. */
 const ABOVE_RULE = 6;
 const ITEM_PADDING = 7;
+const NARROWEST_MOVE = 76;
 
 interface MoveStripProps {
   assets: WatchedAsset[];
@@ -28,6 +31,10 @@ interface MoveStripProps {
 export const MoveStrip = memo(function MoveStrip({ assets, index, onTurn }: MoveStripProps) {
   const styles = useStyles();
   const [only] = assets.length === 1 ? assets : [];
+  const { width } = useModuleSlot();
+  // A browser's first frame leaves out those beyond the card's edge.
+  const whole = useChunk('parts', false).code !== undefined;
+  const drawn = whole ? assets : assets.slice(0, Math.ceil(width / NARROWEST_MOVE) + 1);
   return (
     <View style={styles.strip}>
       <View style={styles.rule} />
@@ -41,7 +48,7 @@ export const MoveStrip = memo(function MoveStrip({ assets, index, onTurn }: Move
           <DayFigures asset={only} />
         ) : (
           // Hidden rather than left out, so that a swipe builds nothing.
-          assets.map((asset) => (
+          drawn.map((asset) => (
             <View key={asset.symbol} style={asset.position === index && styles.hidden}>
               <Move asset={asset} onTurn={onTurn} />
             </View>
