@@ -1,9 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { flushSync } from 'react-dom';
 
+import { rememberLocale } from '@Services/Storage/localeModels';
+
 import { App } from './App';
 import { startApp } from './startApp';
 
+rememberLocale();
 startApp();
 
 // A browser keeps the compiled form of whatever ran while this script did. Drawing the board now,

@@ -3,39 +3,63 @@ import { format } from 'date-fns/format';
 
 import { languageTag } from './deviceLocale';
 
-/** An `Intl` format is slow to make, so each is made once. */
-function perLocale<Made>(make: (tag: string, variant: number) => Made) {
-  const made = new Map<string, Made>();
-  return (variant = 0) => {
-    const tag = languageTag();
-    const key = `${tag} ${variant}`;
-    if (!made.has(key)) made.set(key, make(tag, variant));
-    return made.get(key) as Made;
-  };
+/** Texts that `Intl` wrote, by locale and kind. It is slow, so each is asked for once. */
+type Models = Partial<Record<string, string>>;
+
+let models: Models = {};
+let onLearn: ((models: Models) => void) | undefined;
+
+/** With the models of an earlier open, a first frame need not wait for `Intl` to start. */
+export function resumeModels(known: Models, save: (models: Models) => void) {
+  models = known;
+  onLearn = save;
 }
 
-const numberFormat = perLocale(
-  (tag, decimals) =>
-    new Intl.NumberFormat(tag, {
-      numberingSystem: 'latn',
-      minimumFractionDigits: decimals,
-      maximumFractionDigits: decimals,
-    }),
-);
+function modelOf(kind: string, write: (tag: string) => string): string {
+  const tag = languageTag();
+  const known = models[`${tag} ${kind}`];
+  if (known) return known;
+  const model = write(tag);
+  models = { ...models, [`${tag} ${kind}`]: model };
+  onLearn?.(models);
+  return model;
+}
+
+const writeNumber = (tag: string, value: number, decimals: number) =>
+  new Intl.NumberFormat(tag, {
+    numberingSystem: 'latn',
+    minimumFractionDigits: decimals,
+    maximumFractionDigits: decimals,
+  }).format(value);
+
+/** As many digits as a number holds for certain. */
+const PRECISION = 15;
 
 /** Without its sign: "4,317.27" in London, "4.317,27" in Berlin. */
-export const digitsText = (value: number, decimals: number) =>
-  numberFormat(decimals).format(Math.abs(value));
+export function digitsText(value: number, decimals: number) {
+  const units = Math.round(Number((Math.abs(value) * 10 ** decimals).toPrecision(PRECISION)));
+  if (!(units < 10 ** (PRECISION - 1)))
+    return writeNumber(languageTag(), Math.abs(value), decimals);
 
-const monthComesFirst = perLocale((tag) => {
-  const text = new Intl.DateTimeFormat(tag, {
-    calendar: 'gregory',
-    numberingSystem: 'latn',
-    month: 'numeric',
-    day: 'numeric',
-  }).format(new Date(2000, 10, 22, 12));
+  const digits = [...String(units).padStart(decimals + 1, '0')];
+  const whole = digits.length - decimals;
+  const model = modelOf(`${whole}.${decimals}`, (tag) =>
+    writeNumber(tag, 10 ** (whole - 1), decimals),
+  );
+  return model.replace(/\d/g, () => digits.shift() ?? '');
+}
+
+function monthComesFirst() {
+  const text = modelOf('date', (tag) =>
+    new Intl.DateTimeFormat(tag, {
+      calendar: 'gregory',
+      numberingSystem: 'latn',
+      month: 'numeric',
+      day: 'numeric',
+    }).format(new Date(2000, 10, 22, 12)),
+  );
   return text.indexOf('11') < text.indexOf('22');
-});
+}
 
 const DATE_PATTERNS = {
   long: ['EEE d MMMM', 'EEE, MMMM d'],

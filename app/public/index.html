@@ -44,9 +44,5 @@
     <noscript>Morning Board needs JavaScript.</noscript>
     <div id="root"></div>
     <div id="announcer" aria-live="polite"></div>
-    <!-- The first use of each is slow. Here it overlaps the wait for the app's script. The
-      server's Content-Security-Policy names this script by its hash. -->
-    <!-- prettier-ignore -->
-    <script>new Intl.NumberFormat(); localStorage.length; document.fonts.size</script>
   </body>
 </html>

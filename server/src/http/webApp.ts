@@ -7,8 +7,6 @@ import { join, relative } from 'node:path';
 const HASHED_FOLDER = /^(_expo|assets)[\\/]/;
 const SELF = "'self'";
 
-/** The one inline script of `app/public/index.html`. */
-const WARM_UP_SCRIPT = "'sha256-nPVuqKISR1BMXdD0p9CEGa5bxVyc5H0KIndAKZ1CQZI='";
 const APP_SCRIPT = /^\/_expo\/static\/js\/web\/[\w-]+\.js$/;
 
 /** Once for each script, so that a broken release cannot loop. */
@@ -31,7 +29,6 @@ export async function webApp(app: FastifyInstance, { root }: { root: string }) {
       useDefaults: false,
       directives: {
         defaultSrc: [SELF],
-        scriptSrc: [SELF, WARM_UP_SCRIPT],
         // react-native-web writes its styles into the page.
         styleSrc: [SELF, "'unsafe-inline'"],
         // The map draws in a worker, from images that it makes itself.
