@@ -9,7 +9,7 @@ import { openSavedBoard } from './savedBoard';
 import { doubleTap, type Spot } from './touch';
 
 /** Time alone changes these, whatever is tapped. */
-const DRIFTING = /cache\.|newsLook|devicePoint|weatherPlace|commuteSamples/;
+const DRIFTING = /cache\.|newsLook|devicePoint|weatherPlace|localeModels|commuteSamples/;
 /** Long enough for a second tap to have had its effect. */
 const AFTERMATH = 150;
 
