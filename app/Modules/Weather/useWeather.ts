@@ -6,6 +6,7 @@ import { useModuleState } from '@Hooks/useModuleState';
 import { getFromBackend } from '@Services/Backend/client';
 import { nullIfNotFound } from '@Services/Backend/failure';
 import { storedCache } from '@Services/Engine/cache';
+import { useSourceStates } from '@Services/Engine/engine';
 import { getPlace, usePlace } from '@Services/Saved/places';
 import type { ModuleSource } from '@Types/moduleSource';
 import type { ModuleState } from '@Types/moduleState';
@@ -52,10 +53,14 @@ export const forecastSource: ModuleSource<WeatherSnapshot | null> = {
 };
 
 export function useWeather(): ModuleState<WeatherSnapshot | null> {
-  const location = useModuleState(locationSource);
-  const locating = 'payload' in location ? location.awaitsRest : location.status === 'loading';
   const state = useModuleState(forecastSource);
-  return state.status === 'needsSetup' && locating ? { status: 'loading' } : state;
+  // A card that has a place is not drawn again for news of the device's location.
+  const locating = useSourceStates((states) => {
+    const location = states[locationSource.name] ?? { status: 'loading' };
+    const pending = 'payload' in location ? location.awaitsRest : location.status === 'loading';
+    return state.status === 'needsSetup' && pending === true;
+  });
+  return locating ? { status: 'loading' } : state;
 }
 
 export function useWeatherSummary() {
