@@ -30,7 +30,10 @@ const SHORT_CUTS = [
     source: { cacheName },
   },
   { condition: { urlPattern: { pathname: '/(_expo|assets)/*.(js|ttf)' } }, source: 'cache' },
-  { condition: { urlPattern: { pathname: '/([a-z\/]+)' } }, source: 'network' },
+  {
+    condition: { urlPattern: { pathname: '/(weather|route|news|quotes|health)' } },
+    source: 'network',
+  },
 ];
 
 self.addEventListener('install', (event: InstallEvent) => {

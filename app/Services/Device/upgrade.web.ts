@@ -19,8 +19,10 @@ export async function checkForUpgrade() {
   const openedWith = registration.active;
   openedWith?.postMessage(document.querySelector<HTMLScriptElement>('script[defer]')?.src);
 
+  const lookForRelease = () => void registration.update().catch(() => undefined);
+  lookForRelease();
   document.addEventListener('visibilitychange', () => {
-    if (!document.hidden) registration.update().catch(() => undefined);
+    if (!document.hidden) lookForRelease();
     else if (registration.active !== openedWith && isAtRest()) location.reload();
   });
 }
