@@ -23,15 +23,16 @@ const requestWillFetch = async ({ request }: { request: Request }) =>
 const release = new PrecacheController({ cacheName, plugins: [{ requestWillFetch }] });
 release.addToCacheList(RELEASE.files);
 
+const anyOf = (paths: string[], search = '') => ({
+  or: paths.map((pathname) => ({ urlPattern: { pathname, search } })),
+});
+
 /** Browsers that can, follow these by themselves, and open the board without waking this worker. */
 const SHORT_CUTS = [
+  { condition: anyOf(['/', '/manifest.webmanifest']), source: { cacheName } },
+  { condition: anyOf(['/_expo/*', '/assets/*.ttf']), source: 'cache' },
   {
-    condition: { urlPattern: { pathname: '/(|manifest.webmanifest)', search: '' } },
-    source: { cacheName },
-  },
-  { condition: { urlPattern: { pathname: '/(_expo|assets)/*.(js|ttf)' } }, source: 'cache' },
-  {
-    condition: { urlPattern: { pathname: '/(weather|route|news|quotes|health)' } },
+    condition: anyOf(['/weather', '/route', '/news', '/quotes', '/health'], '*'),
     source: 'network',
   },
 ];
