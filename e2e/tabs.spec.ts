@@ -11,6 +11,9 @@ test('Delete data in one tab empties another, which sends and stores nothing mor
   const other = await context.newPage();
   await other.goto(server.url);
   await expect(other.getByTestId('card-commute')).toContainText('Arrive');
+  // A change that is saved only as its sheet closes.
+  await other.getByRole('button', { name: /^Change the trip/ }).tap();
+  await other.getByRole('radio', { name: 'By bike' }).tap();
 
   await page.bringToFront();
   await openSettings(page);

@@ -153,7 +153,7 @@ async function playOut(steps) {
   const actions = {
     wait: (minutes) => wait(minutes * MINUTE),
     break: (id, outage) => (outages[id] = outage),
-    mend: () => REMOTE_MODULES.forEach((id) => delete outages[id]),
+    mend: () => REMOTE_MODULES.forEach((id) => (outages[id] = undefined)),
     async jump(by) {
       jest.setSystemTime(Date.now() + by);
       jumped += by;

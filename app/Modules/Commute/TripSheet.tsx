@@ -10,6 +10,8 @@ import { Row } from '@Components/Row';
 import { TimePicker } from '@Components/TimePicker';
 import { Touchable } from '@Components/Touchable';
 import { TOUCH_TARGET } from '@Constants/metrics';
+import { inDemo } from '@Services/Backend/demo';
+import { preferences } from '@Services/Saved/preferences';
 import { closeSheet } from '@Services/sheets';
 
 import { MARGIN_MINUTES } from './leaveBy';
@@ -20,8 +22,11 @@ const MODE_OPTIONS = TRAVEL_MODES.map((value) => ({ value, title: MODES[value].t
 /** Changes are saved as the sheet closes, however it does, so that together they cost one load. */
 function useDraftPlan() {
   const [changes, setChanges] = useState<Partial<TripPlan>>();
-  const save = useEffectEvent(() => changes && changePlan(changes));
-  useEffect(() => () => save(), []);
+  const [openedInDemo] = useState(inDemo);
+  // The sheet also closes when its board goes, as by Delete data in another tab.
+  const boardRemains = () => preferences.get().onboardingDone && inDemo() === openedInDemo;
+  const save = useEffectEvent(() => changes && boardRemains() && changePlan(changes));
+  useEffect(() => () => void save(), []);
   const change = (more: Partial<TripPlan>) => setChanges((earlier) => ({ ...earlier, ...more }));
   return [{ ...tripPlan.use(), ...changes }, change] as const;
 }
