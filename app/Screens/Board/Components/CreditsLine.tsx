@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
 import { Label } from '@Components/Label';
 import { Row } from '@Components/Row';
@@ -12,7 +13,7 @@ import { creditsOf } from '../status';
 
 /** The credits that the providers' terms ask for. */
 export function CreditsLine({ modules }: { modules: BoardModule[] }) {
-  const credits = creditsOf(modules, useSourceStates());
+  const credits = useSourceStates(useShallow((states) => creditsOf(modules, states)));
   return (
     // A new list is a new line, so that no credit slides along as another arrives.
     <Row key={credits.length} wrap gap={4} testID="credits" style={styles.line}>
