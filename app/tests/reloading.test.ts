@@ -186,8 +186,8 @@ describe('old data makes no claim about now', () => {
 
   test.each([
     [['/route'], 'Commute is behind'],
-    [['/route', '/quotes'], 'Commute and Markets are behind'],
-    [['/route', '/quotes', '/weather'], '3 cards are behind'],
+    [['/route', '/quotes'], 'Commute +1 behind'],
+    [['/route', '/quotes', '/weather'], 'Weather +2 behind'],
   ])('with %s failing, the header says "%s"', async (failing, words) => {
     await openBoard();
     failing.forEach((path) => (backend.answers[path] = reply(502)));

@@ -3,8 +3,6 @@ import type { SourceStates } from '@Services/Engine/engine';
 import type { BoardModule } from '@Types/boardModule';
 import { uniqueBy } from '@Utils/lists';
 
-const MOST_NAMED = 2;
-
 const loadedSources = (modules: BoardModule[], states: SourceStates) =>
   modules
     .flatMap(({ sources }) => sources)
@@ -29,10 +27,9 @@ export function behindText(modules: BoardModule[], states: SourceStates) {
       const state = states[name];
       return state && 'retry' in state && state.retry;
     });
-  const titles = modules.filter(isBehind).map(({ title }) => title);
-  if (titles.length === 0) return undefined;
-  if (titles.length > MOST_NAMED) return `${titles.length} cards are behind`;
-  return `${titles.join(' and ')} ${titles.length > 1 ? 'are' : 'is'} behind`;
+  const [first, ...others] = modules.filter(isBehind);
+  // More names would take a second line, and move every card.
+  return first && `${first.title} ${others.length > 0 ? `+${others.length}` : 'is'} behind`;
 }
 
 export const creditsOf = (modules: BoardModule[], states: SourceStates) =>
