@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { GUTTER } from '@Constants/metrics';
 
-export const PICTURE_SIZE = 206;
+const PICTURE_SIZE = 206;
 
 export const styles = StyleSheet.create({
   top: { paddingHorizontal: GUTTER, paddingTop: GUTTER },

@@ -31,8 +31,7 @@ export function retryWait(count: number, error: unknown): number {
   return Math.max(Math.min(jittered, LONGEST_RETRY), retryAfterOf(error));
 }
 
-export const after = (since: number, wait: number, now: number) =>
-  now < since ? now : since + wait;
+const after = (since: number, wait: number, now: number) => (now < since ? now : since + wait);
 
 export interface Progress<Payload> {
   source: ModuleSource<Payload>;

@@ -12,7 +12,7 @@ export const deviceId = deviceValue({
 });
 
 /** Registrations that the backend has yet to remove. */
-export const abandonedIds = deviceValue({
+const abandonedIds = deviceValue({
   key: 'pushRemovals',
   version: 1,
   schema: z.optional(lenientList(z.string())),
