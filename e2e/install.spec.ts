@@ -93,19 +93,3 @@ test('over plain HTTP from another machine, the app opens and sends nothing', as
   expect(faults).toEqual([]);
   await browser.close();
 });
-
-test('an open and its calls need not wake the worker', async ({ page, server }) => {
-  await openSavedBoard(page, server.url);
-  await installed(page);
-  await page.reload();
-  const routeOf = (pattern) =>
-    page.evaluate(
-      (source) =>
-        performance.getEntries().find(({ name }) => name.match(source))?.workerMatchedSourceType,
-      pattern.source,
-    );
-  await expect.poll(() => routeOf(/health/)).toBe('network');
-  expect(await routeOf(/:\d+\/$/)).toBe('cache');
-  expect(await routeOf(/index-/)).toBe('cache');
-  expect(await routeOf(/\.ttf$/)).toBe('cache');
-});

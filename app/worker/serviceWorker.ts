@@ -6,8 +6,6 @@ declare const self: ServiceWorkerGlobalScope;
 /** Filled in by the build. */
 declare const RELEASE: { id: string; files: PrecacheEntry[] };
 
-type InstallEvent = ExtendableEvent & { addRoutes?: (rules: object[]) => Promise<void> };
-
 const CACHE_PREFIX = 'morning-board-';
 const cacheName = CACHE_PREFIX + RELEASE.id;
 /** Files whose name changes with their content. `/assets` itself is a route of the API. */
@@ -23,22 +21,7 @@ const requestWillFetch = async ({ request }: { request: Request }) =>
 const release = new PrecacheController({ cacheName, plugins: [{ requestWillFetch }] });
 release.addToCacheList(RELEASE.files);
 
-const anyOf = (paths: string[], search = '') => ({
-  or: paths.map((pathname) => ({ urlPattern: { pathname, search } })),
-});
-
-/** Browsers that can, follow these by themselves, and open the board without waking this worker. */
-const SHORT_CUTS = [
-  { condition: anyOf(['/', '/manifest.webmanifest']), source: { cacheName } },
-  { condition: anyOf(['/_expo/*', '/assets/*.ttf']), source: 'cache' },
-  {
-    condition: anyOf(['/weather', '/route', '/news', '/quotes', '/health'], '*'),
-    source: 'network',
-  },
-];
-
-self.addEventListener('install', (event: InstallEvent) => {
-  void event.addRoutes?.(SHORT_CUTS);
+self.addEventListener('install', (event) => {
   event.waitUntil(release.install(event).then(() => self.skipWaiting()));
 });
 
