@@ -131,7 +131,9 @@ describe('a release build', () => {
     });
 
     test('a late reply from a demo does not mark the next server as one', async () => {
-      backend.answers['/news'] = after(5000, reply(200, [], { 'x-sample-data': '1' }));
+      // A card's call is cancelled by the change; this one is not.
+      save('pushRemovals', ['device-1']);
+      backend.answers['/push'] = after(5000, reply(204, '', { 'x-sample-data': '1' }));
       await launch();
       await openSettings('Server');
       backend.answers['/news'] = [headline('From the second server')];
