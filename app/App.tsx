@@ -1,10 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { GestureRoot } from '@Components/GestureRoot';
+import { SafeAreaRoot } from '@Components/SafeAreaRoot';
 import { TapShield } from '@Components/TapShield';
 import { Themed } from '@Contexts/theme';
 import { useTheme } from '@Hooks/useTheme';
@@ -12,7 +11,6 @@ import { AppStack } from '@Routes/AppStack';
 import { Overlays } from '@Routes/Overlays';
 import { loadFonts } from '@Services/Device/fonts';
 import { noteTouch } from '@Services/Device/presence';
-import { firstFrameMetrics } from '@Services/Device/safeArea';
 import { queryClient } from '@Services/Engine/queryClient';
 import { useSheet } from '@Services/sheets';
 
@@ -21,12 +19,11 @@ loadFonts();
 const ThemedStatusBar = () => <StatusBar style={useTheme().scheme === 'dark' ? 'light' : 'dark'} />;
 
 export function App() {
-  const [metrics] = useState(firstFrameMetrics);
   const covered = useSheet() !== undefined;
 
   return (
     <GestureRoot>
-      <SafeAreaProvider initialMetrics={metrics}>
+      <SafeAreaRoot>
         <QueryClientProvider client={queryClient}>
           <Themed>
             <ThemedStatusBar />
@@ -45,7 +42,7 @@ export function App() {
             <TapShield />
           </Themed>
         </QueryClientProvider>
-      </SafeAreaProvider>
+      </SafeAreaRoot>
     </GestureRoot>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CARD_PADDING } from '@Constants/metrics';
 import { useModuleSlot } from '@Contexts/moduleSlot';
 import { useMomentText } from '@Hooks/useMomentText';
+import { useWindow } from '@Hooks/useWindow';
 import type { IconName } from '@Types/icon';
 import type { ModuleState, WithData } from '@Types/moduleState';
 
@@ -37,7 +38,7 @@ export function CardFrame<Payload>(props: CardFrameProps<Payload>) {
   const { state } = content;
   const { module, open } = useModuleSlot();
   const momentText = useMomentText();
-  const minHeight = content.height * useWindowDimensions().fontScale;
+  const minHeight = content.height * useWindow().fontScale;
 
   const stale = state.status === 'stale';
   const answer = 'payload' in state ? spoken?.(state.payload, state) : spokenWithoutData(state);

@@ -6,11 +6,12 @@ import BottomSheet, {
   useBottomSheet,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_COLUMN_WIDTH, SHEET_PADDING } from '@Constants/metrics';
 import { themedStyles } from '@Hooks/useTheme';
+import { useWindow } from '@Hooks/useWindow';
 import { onBackRequest } from '@Services/Device/backRequest';
 import { closeSheet, type Sheet, sheetScroller, useSheet } from '@Services/sheets';
 
@@ -62,7 +63,7 @@ function OpenSheet({ title, content }: Sheet) {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const { top, bottom } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height } = useWindow();
   const [noticeHeight, setNoticeHeight] = useState(0);
   const slideAway = () => sheet.current?.close();
   useEffect(() => onBackRequest(slideAway), []);

@@ -17,6 +17,10 @@
         /* The board has a pull-to-refresh of its own. */
         overscroll-behavior-y: none;
       }
+      html {
+        scroll-padding: env(safe-area-inset-top, 0px) env(safe-area-inset-right, 0px)
+          env(safe-area-inset-bottom, 0px) env(safe-area-inset-left, 0px);
+      }
       body {
         overflow: hidden;
       }

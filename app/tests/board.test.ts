@@ -55,18 +55,19 @@ describe('the tiles', () => {
 
   test('News counts what is new since the last look', async () => {
     await openBoard();
-    expect(tile('news')).toBe('News, 1 new, in 24 h');
+    const look = async () => wait(2 * SECOND).then(() => tile('news'));
+    expect(await look()).toBe('News, 1 new, in 24 h');
     jest.setSystemTime(Date.now() + 2 * HOUR);
     backend.answers['/news'] = [10, 50, 130].map((minutes) =>
       headline(`${minutes}`, { publishedAt: ago(minutes * MINUTE) }),
     );
     await restart();
-    expect(tile('news')).toBe('News, 2 new, since 07:00');
+    expect(await look()).toBe('News, 2 new, since 07:00');
     await restart();
-    expect(tile('news')).toBe('News, 2 new, since 07:00');
+    expect(await look()).toBe('News, 2 new, since 07:00');
     jest.setSystemTime(Date.now() + HOUR);
     await restart();
-    expect(tile('news')).toBe('News, No new, since 09:00');
+    expect(await look()).toBe('News, No new, since 09:00');
   });
 });
 

@@ -1,8 +1,9 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Label } from '@Components/Label';
 import { Row } from '@Components/Row';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindow } from '@Hooks/useWindow';
 import { usePreference } from '@Services/Saved/preferences';
 import type { DeviceEvent } from '@Types/calendar';
 import { joinPresent } from '@Utils/text';
@@ -26,7 +27,7 @@ interface EventRowProps {
 export function EventRow({ event, now, open, wideTimes }: EventRowProps) {
   const clock = usePreference('clock');
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   const timeWidth = (TIME_WIDTHS[clock] + (wideTimes ? UNTIL_WIDTH : 0)) * fontScale;
   const time = startText(event, now, clock);
   const end = open && !event.allDay && !beganEarlier(event, now) && endText(event, clock);

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LinkButton } from '@Components/Buttons';
 import { Icon } from '@Components/Icon';
@@ -9,6 +9,7 @@ import { Touchable } from '@Components/Touchable';
 import { CARD_PADDING } from '@Constants/metrics';
 import { useModuleSlot } from '@Contexts/moduleSlot';
 import { useMomentText } from '@Hooks/useMomentText';
+import { useWindow } from '@Hooks/useWindow';
 import { notify } from '@Services/notices';
 import type { WithData } from '@Types/moduleState';
 import { joinPresent } from '@Utils/text';
@@ -38,7 +39,7 @@ function declineOffer() {
 }
 
 export function TripSummary({ trip, loaded, claims, offers }: TripSummaryProps) {
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   const narrow = useModuleSlot().width < FULL_TITLE_WIDTH;
   const leaveBy = claims?.leaveBy;
   return (

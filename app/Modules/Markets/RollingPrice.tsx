@@ -1,10 +1,11 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AnimatedDigit } from 'react-native-animated-rolling-numbers';
 import { useReducedMotion, withSequence, withTiming } from 'react-native-reanimated';
 
 import { TEXT_VARIANTS } from '@Constants/typography';
 import { useTheme } from '@Hooks/useTheme';
+import { useWindow } from '@Hooks/useWindow';
 
 import { PriceFigure, type PriceFigureProps, SCALE_LIMIT } from './PriceFigure';
 
@@ -39,7 +40,7 @@ function Wheels({ from, text: to, fontSize }: PriceFigureProps & { from: string 
     !!fontSize && { fontSize },
     { color: useTheme().colors.text },
   ];
-  const scale = Math.min(useWindowDimensions().fontScale, SCALE_LIMIT.maxFontSizeMultiplier);
+  const scale = Math.min(useWindow().fontScale, SCALE_LIMIT.maxFontSizeMultiplier);
   return (
     <>
       <PriceFigure text={to} fontSize={fontSize} unseen />

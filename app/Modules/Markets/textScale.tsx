@@ -1,6 +1,6 @@
-import { useWindowDimensions } from 'react-native';
+import { useWindow } from '@Hooks/useWindow';
 
 /** How much larger than usual the user's text is. */
-export const useTextScale = () => useWindowDimensions().fontScale;
+export const useTextScale = () => useWindow().fontScale;
 
 export const TextScaleProbe = () => null;

@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 import * as z from 'zod/mini';
 
-import { MINUTE } from '@Constants/durations';
+import { MINUTE, SECOND } from '@Constants/durations';
 import { usePresence } from '@Services/Device/presence';
 import { storedValue } from '@Services/Storage/storedValue';
 
 /** After a shorter break it is still the same look. */
 const BREAK = 10 * MINUTE;
+const SHORTEST_LOOK = SECOND;
 
 const look = storedValue({
   key: 'newsLook',
@@ -33,6 +34,9 @@ export function useRecordLook(loadedAt: number | undefined, now: number) {
   const inFront = usePresence(({ foreground, boardShown }) => foreground && boardShown);
   const at = now - (now % MINUTE);
   useEffect(() => {
-    if (inFront && loadedAt) look.set({ at, loadedAt, before: lastLookAt(look.get(), at) });
+    if (!inFront || !loadedAt) return;
+    const record = () => look.set({ at, loadedAt, before: lastLookAt(look.get(), at) });
+    const timer = setTimeout(record, SHORTEST_LOOK);
+    return () => clearTimeout(timer);
   }, [inFront, loadedAt, at]);
 }

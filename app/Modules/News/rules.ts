@@ -9,7 +9,7 @@ import type { NewsPreference } from './preference';
 export const CLOSED_HEADLINES = 3;
 export const OPEN_HEADLINES = 8;
 /** Enough to fill the card after a change of sources, and quick to read at the next start. */
-const KEPT_HEADLINES = 40;
+const KEPT_HEADLINES = 24;
 
 const ageOf = ({ publishedAt }: Headline, now: number) => now - millis(publishedAt);
 

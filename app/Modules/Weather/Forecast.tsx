@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Label } from '@Components/Label';
 import { Row } from '@Components/Row';
 import { Tag } from '@Components/Tag';
 import { Touchable } from '@Components/Touchable';
 import { useModuleSlot } from '@Contexts/moduleSlot';
+import { useWindow } from '@Hooks/useWindow';
 import { joinPresent } from '@Utils/text';
 
 import type { Advice } from './advice';
@@ -18,7 +19,7 @@ const FULL_BARS_WIDTH = 340;
 
 export function Forecast({ briefing }: { briefing: Briefing }) {
   const { open, toggle, width } = useModuleSlot();
-  const { fontScale } = useWindowDimensions();
+  const { fontScale } = useWindow();
   const { temperature, text, high, low, feels, hours, advice } = briefing;
   const range = joinPresent(' ', high && `H ${high}`, low && `L ${low}`);
   const figures = joinPresent(' · ', range, feels && `feels ${feels}`);

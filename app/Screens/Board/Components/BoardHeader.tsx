@@ -52,16 +52,18 @@ export function BoardHeader({ modules, refreshing, onRefresh }: BoardHeaderProps
 }
 
 function Status({ modules }: { modules: BoardModule[] }) {
-  const refreshedAt = useSourceStates((states) => lastRefreshedAt(modules, states));
   const behind = useSourceStates((states) => behindText(modules, states));
   const momentText = useMomentText();
+  // As text, so that replies within one minute draw nothing again.
+  const refreshed = useSourceStates((states) => {
+    const at = lastRefreshedAt(modules, states);
+    return at === undefined ? 'Not refreshed yet' : `Last refreshed ${momentText(at)}`;
+  });
   // Offline, the banner speaks for all the cards.
   const online = useOnline();
   return (
     <Label variant="fine" tone="muted" maxFontSizeMultiplier={1.5} style={styles.status}>
-      {refreshedAt === undefined
-        ? 'Not refreshed yet'
-        : `Last refreshed ${momentText(refreshedAt)}`}
+      {refreshed}
       {online && behind && ` · ${behind}`}
     </Label>
   );

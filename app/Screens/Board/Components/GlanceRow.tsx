@@ -1,11 +1,12 @@
 import { memo, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { GlanceTile, TILE_SCALE_LIMIT } from '@Components/GlanceTile';
 import { CARD_GAP, GUTTER } from '@Constants/metrics';
 import { type TileSlot, TileSlotContext } from '@Contexts/moduleSlot';
 import { useNow } from '@Hooks/useNow';
+import { useWindow } from '@Hooks/useWindow';
 import type { BoardModule } from '@Types/boardModule';
 
 import { MovingSlot } from './MovingSlot';
@@ -20,7 +21,7 @@ interface GlanceRowProps {
 }
 
 export function GlanceRow({ modules, width, onShow }: GlanceRowProps) {
-  const scale = Math.min(useWindowDimensions().fontScale, TILE_SCALE_LIMIT);
+  const scale = Math.min(useWindow().fontScale, TILE_SCALE_LIMIT);
   const rowWidth = width - 2 * GUTTER + GAP;
   const fitting = Math.max(1, Math.floor(rowWidth / (MIN_TILE_WIDTH * scale + GAP)));
 

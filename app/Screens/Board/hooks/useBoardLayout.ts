@@ -1,7 +1,7 @@
-import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import * as z from 'zod/mini';
 
+import { useWindow } from '@Hooks/useWindow';
 import { useFromStore } from '@Services/Storage/store';
 import { storedValue } from '@Services/Storage/storedValue';
 import type { BoardModule } from '@Types/boardModule';
@@ -29,7 +29,7 @@ export interface PlacedCard {
 }
 
 export function useBoardLayout(modules: BoardModule[]) {
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindow();
   const { top, bottom } = useSafeAreaInsets();
   const choices = openCards.use();
   const describe = (module: BoardModule) => {

@@ -1,8 +1,9 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { useWindowDimensions, type View } from 'react-native';
+import { type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_GAP } from '@Constants/metrics';
+import { useWindow } from '@Hooks/useWindow';
 
 /** The views that make up the board's height, by name. */
 export interface Measured {
@@ -14,7 +15,7 @@ export interface Measured {
 /** Whether a column ends below the screen. Measured before each paint, so the first is right. */
 export function useOverflow(columns: string[][], above: string[]) {
   const { top, bottom } = useSafeAreaInsets();
-  const room = useWindowDimensions().height - top - bottom + CARD_GAP;
+  const room = useWindow().height - top - bottom + CARD_GAP;
   const [overflows, setOverflows] = useState(false);
   const judge = useRef<() => void>(undefined);
 

@@ -1,3 +1,0 @@
-import { initialWindowMetrics } from 'react-native-safe-area-context';
-
-export const firstFrameMetrics = () => initialWindowMetrics;
