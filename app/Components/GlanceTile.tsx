@@ -61,6 +61,8 @@ export function GlanceTile<Payload>({ state, children }: GlanceTileProps<Payload
           variant="answer"
           tone={value ? tone : 'muted'}
           {...ONE_LINE}
+          // "Until 14:00" wraps where it would otherwise lose its time.
+          numberOfLines={2}
           style={[styles.line, sizeFor(value)]}
         >
           {value ?? '–'}
@@ -91,7 +93,7 @@ const styles = StyleSheet.create({
   low: { paddingVertical: 5, gap: 0 },
   figure: { alignItems: 'center', gap: 2, maxWidth: '100%' },
   beside: { flexDirection: 'row', gap: 4 },
-  line: { flexShrink: 1, maxWidth: '100%' },
+  line: { flexShrink: 1, maxWidth: '100%', textAlign: 'center' },
   long: { fontSize: 13 },
   veryLong: { fontSize: 11 },
   word: { fontSize: 11.5 },
