@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import * as z from 'zod/mini';
 
 import { MINUTE, SECOND } from '@Constants/durations';
-import { usePresence } from '@Services/Device/presence';
+import { useBoardInFront } from '@Services/Device/presence';
 import { storedValue } from '@Services/Storage/storedValue';
 
 /** After a shorter break it is still the same look. */
@@ -31,7 +31,7 @@ const lastLookAt = (latest: ReturnType<typeof look.get>, now: number) =>
 export const useLastLook = (now: number) => lastLookAt(look.use(), now);
 
 export function useRecordLook(loadedAt: number | undefined, now: number) {
-  const inFront = usePresence(({ foreground, boardShown }) => foreground && boardShown);
+  const inFront = useBoardInFront();
   const at = now - (now % MINUTE);
   useEffect(() => {
     if (!inFront || !loadedAt) return;

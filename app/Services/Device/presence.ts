@@ -21,6 +21,9 @@ export const usePresence = create<Presence>(() => ({
 
 export const useOnline = () => usePresence(({ online }) => online);
 
+export const useBoardInFront = () =>
+  usePresence(({ foreground, boardShown }) => foreground && boardShown);
+
 export const noteTouch = () => usePresence.setState({ touchedAt: Date.now() });
 
 export function trackPresence() {

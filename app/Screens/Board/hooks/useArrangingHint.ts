@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import * as z from 'zod/mini';
 
 import { SECOND } from '@Constants/durations';
-import { usePresence } from '@Services/Device/presence';
+import { useBoardInFront } from '@Services/Device/presence';
 import { notify } from '@Services/notices';
 import { storedValue } from '@Services/Storage/storedValue';
 
@@ -18,7 +18,7 @@ export const hintGiven = storedValue({
 });
 
 export function useArrangingHint(canArrange: boolean) {
-  const inFront = usePresence(({ foreground, boardShown }) => foreground && boardShown);
+  const inFront = useBoardInFront();
   const due = !hintGiven.use() && canArrange && inFront;
   useEffect(() => {
     if (!due) return;
