@@ -12,7 +12,7 @@ import { SEEDED } from './harness';
 process.env.TZ = 'America/Los_Angeles';
 
 const read = (feed, contentType) =>
-  readFeed(Buffer.from(feed), 'https://news.example/feeds/rss.xml', contentType);
+  [...readFeed(Buffer.from(feed), 'https://news.example/feeds/rss.xml', contentType)].flat();
 
 const NINE = '2026-07-06T09:00:00Z';
 const atom = (entry) => `<feed xmlns="http://www.w3.org/2005/Atom"><entry>${entry}</entry></feed>`;

@@ -8,21 +8,30 @@ const ITEMS_PER_FEED = 10;
 /** Publishers' clocks run a little fast; a date further ahead would pin its story to the top. */
 const MAX_LEAD_MS = HOUR;
 
-/** Null when the bytes are not a feed. */
-function digest(bytes: Uint8Array, url: string, contentType: string, now: number) {
-  let items;
-  try {
-    items = readFeed(Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length), url, contentType);
-  } catch {
-    return null;
-  }
-  const due = items.filter(({ time }) => time <= now + MAX_LEAD_MS);
+function newestOf(items: FeedItem[]) {
   const byUrl = new Map<string, FeedItem>();
-  for (const item of due.sort((a, b) => b.time - a.time)) {
+  for (const item of items.sort((a, b) => b.time - a.time)) {
     if (byUrl.size === ITEMS_PER_FEED) break;
     if (!byUrl.has(item.url)) byUrl.set(item.url, item);
   }
-  return { newest: [...byUrl.values()], holdsBack: due.length < items.length };
+  return [...byUrl.values()];
+}
+
+/** Null when the bytes are not a feed. */
+function digest(bytes: Uint8Array, url: string, contentType: string, now: number) {
+  const feed = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  let newest: FeedItem[] = [];
+  let holdsBack = false;
+  try {
+    for (const items of readFeed(feed, url, contentType)) {
+      const due = items.filter(({ time }) => time <= now + MAX_LEAD_MS);
+      newest = newestOf([...newest, ...due]);
+      holdsBack ||= due.length < items.length;
+    }
+  } catch {
+    return null;
+  }
+  return { newest, holdsBack };
 }
 export type Digest = typeof digest;
 

@@ -5,6 +5,7 @@ import { isUtf8 } from 'node:buffer';
 
 import { cleanText } from '../util/text';
 import { readFeedDate } from './dates';
+import { partsOf } from './feedParts';
 import { stripMarkup } from './titles';
 
 const MAX_URL_LENGTH = 2000;
@@ -31,8 +32,8 @@ const ifAbsolute = (id: Text) => (id && /^https?:\/\//i.test(id) ? id : undefine
 const pageLink = (links: { href?: string; rel?: string }[] = []) =>
   links.find(({ rel = 'alternate' }) => rel === 'alternate')?.href;
 
-function rawFeed(text: string): { base?: Text; items?: RawItem[] } {
-  const { format, feed } = parseFeed(text);
+function rawFeed(part: string | object): { base?: Text; items?: RawItem[] } {
+  const { format, feed } = parseFeed(part);
   switch (format) {
     case 'rss':
       return {
@@ -80,13 +81,9 @@ function webUrl(link: Text, base: string) {
   return url && url.length <= MAX_URL_LENGTH ? ifAbsolute(url) : undefined;
 }
 
-/** The items that have a title, a web link and a date. Throws when the bytes are not a feed. */
-export function readFeed(bytes: Buffer, feedUrl: string, contentType = ''): FeedItem[] {
-  const text = decodeBuffer(bytes.subarray(bytes.findIndex((byte) => byte > 0x20)), {
-    transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
-    defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252',
-  });
-  const { base, items = [] } = rawFeed(text);
+/** The items that have a title, a web link and a date. */
+function usableItems(part: string | object, feedUrl: string): FeedItem[] {
+  const { base, items = [] } = rawFeed(part);
   const feedBase = webUrl(base, feedUrl) ?? feedUrl;
 
   return items.flatMap(({ title: written = '', isPlainText, base, links, dates }) => {
@@ -96,4 +93,13 @@ export function readFeed(bytes: Buffer, feedUrl: string, contentType = ''): Feed
     const time = dates.map((date) => (date ? readFeedDate(date) : undefined)).find(Boolean);
     return title && url && time ? { title, url, time } : [];
   });
+}
+
+/** Gives the items a run at a time, so that few are in memory. Throws when the bytes are no feed. */
+export function* readFeed(bytes: Buffer, feedUrl: string, contentType = '', partLength?: number) {
+  const text = decodeBuffer(bytes.subarray(bytes.findIndex((byte) => byte > 0x20)), {
+    transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
+    defaultEncoding: isUtf8(bytes) ? 'utf-8' : 'windows-1252',
+  });
+  for (const part of partsOf(text, partLength)) yield usableItems(part, feedUrl);
 }

@@ -5,8 +5,8 @@ import { SECOND } from '../util/time';
 import type { Digest } from './feedWorker';
 
 const MAX_PARSE_MS = 4 * SECOND;
-/** Enough for 5 MB of the shortest items. */
-const MAX_HEAP_MB = 60;
+/** Enough for the text of a 5 MB feed and one part of it, parsed. */
+const MAX_HEAP_MB = 30;
 /** More room for new objects parses faster. A large feed needs the memory more. */
 const YOUNG_HEAP_MB = { usual: 12, large: 3 };
 /** Nearly every real feed is smaller. */
@@ -39,16 +39,21 @@ export class FeedParsers {
     this.#usual = oneThread(code, YOUNG_HEAP_MB.usual);
   }
 
-  /** Rejects when the feed takes more than its time or memory; its thread is then replaced. */
+  /**
+   * Rejects when the feed takes more than its time or memory; its thread is then replaced.
+   * A large feed's bytes move to the thread, and are empty afterwards.
+   */
   async digest(bytes: Uint8Array, url: string, contentType = '') {
-    const digestIn = async (threads: Pool) =>
-      threads.exec<Digest>('digest', [bytes, url, contentType, Date.now()]).timeout(MAX_PARSE_MS);
+    const digestIn = async (threads: Pool, transfer: object[] = []) =>
+      threads
+        .exec<Digest>('digest', [bytes, url, contentType, Date.now()], { transfer })
+        .timeout(MAX_PARSE_MS);
     if (bytes.length <= USUAL_MAX_BYTES) return digestIn(this.#usual);
 
     // One at a time, each in a new thread: ending it is the one way to get its memory back.
     const digest = this.#lastLarge.then(() => {
       const own = oneThread(this.code, YOUNG_HEAP_MB.large);
-      return digestIn(own).finally(() => own.terminate(true));
+      return digestIn(own, [bytes.buffer]).finally(() => own.terminate(true));
     });
     this.#lastLarge = digest.catch(() => undefined);
     return digest;

@@ -19,7 +19,12 @@ export interface Devices {
 }
 
 export function devicesInMemory(): Devices {
-  const records = new LRUCache<string, string>({ max: MAX_IN_MEMORY, ttl: EXPIRY_MS });
+  // `max` would set aside the room for all of them at once.
+  const records = new LRUCache<string, string>({
+    maxSize: MAX_IN_MEMORY,
+    sizeCalculation: () => 1,
+    ttl: EXPIRY_MS,
+  });
   return {
     add: async (id) => records.set(id, JSON.stringify(null)),
     async setSchedule(id, schedule) {

@@ -5,7 +5,8 @@ export const searchWords = (text: string) =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\p{M}'’.]/gu, '')
+    // Escaped, since one wide character in a pattern doubles the bundle's size in memory.
+    .replace(/[\p{M}'\u2019.]/gu, '')
     .split(/[^\p{L}\p{N}]+/u)
     .filter(Boolean);
 
