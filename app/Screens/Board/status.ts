@@ -2,6 +2,7 @@
 import type { SourceStates } from '@Services/Engine/engine';
 import type { BoardModule } from '@Types/boardModule';
 import { uniqueBy } from '@Utils/lists';
+import { joinPresent } from '@Utils/text';
 
 const loadedSources = (modules: BoardModule[], states: SourceStates) =>
   modules
@@ -30,6 +31,16 @@ export function behindText(modules: BoardModule[], states: SourceStates) {
   const [first, ...others] = modules.filter(isBehind);
   // More names would take a second line, and move every card.
   return first && `${first.title} ${others.length > 0 ? `+${others.length}` : 'is'} behind`;
+}
+
+/** What fits one line of the header on a small phone. */
+const LINE_LENGTH = 40;
+
+export function statusLine(refreshed: string | undefined, behind: string | undefined) {
+  const line = (time: string) => joinPresent(' · ', time, behind);
+  if (!refreshed) return line('Not refreshed yet');
+  const whole = line(`Last refreshed ${refreshed}`);
+  return whole.length <= LINE_LENGTH ? whole : line(`As of ${refreshed}`);
 }
 
 export const creditsOf = (modules: BoardModule[], states: SourceStates) =>

@@ -14,7 +14,7 @@ import { goTo } from '@Services/navigator';
 import type { BoardModule } from '@Types/boardModule';
 import { dateText } from '@Utils/locale';
 
-import { behindText, lastRefreshedAt } from '../status';
+import { behindText, lastRefreshedAt, statusLine } from '../status';
 import { ThemeSwitch } from './ThemeSwitch';
 
 interface BoardHeaderProps {
@@ -57,14 +57,13 @@ function Status({ modules }: { modules: BoardModule[] }) {
   // As text, so that replies within one minute draw nothing again.
   const refreshed = useSourceStates((states) => {
     const at = lastRefreshedAt(modules, states);
-    return at === undefined ? 'Not refreshed yet' : `Last refreshed ${momentText(at)}`;
+    return at === undefined ? undefined : momentText(at);
   });
   // Offline, the banner speaks for all the cards.
   const online = useOnline();
   return (
     <Label variant="fine" tone="muted" maxFontSizeMultiplier={1.5} style={styles.status}>
-      {refreshed}
-      {online && behind && ` · ${behind}`}
+      {statusLine(refreshed, online ? behind : undefined)}
     </Label>
   );
 }
