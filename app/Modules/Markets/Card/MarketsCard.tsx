@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
@@ -26,10 +26,17 @@ import { MoveStrip } from './MoveStrip';
 
 const AssetSheet = deferred('AssetSheet');
 
+/** The Board draws its cards anew when it changes lists, and the new card goes on from here. */
+let pageOnScreen: { symbol: string | undefined; index: number } | undefined;
+
 /** The page follows its asset through a reorder, and falls to a neighbour when it is removed. */
 function usePages(assets: WatchedAsset[]) {
   const symbols = assets.map(({ symbol }) => symbol);
-  const [page, setPage] = useState({ symbol: symbols[0], index: 0 });
+  const [page, setPage] = useState(pageOnScreen ?? { symbol: symbols[0], index: 0 });
+  useEffect(() => {
+    pageOnScreen = page;
+    return () => void (pageOnScreen = undefined);
+  }, [page]);
   const found = symbols.indexOf(page.symbol ?? '');
   const index = found >= 0 ? found : Math.max(0, Math.min(page.index, symbols.length - 1));
   if (page.index !== index || page.symbol !== symbols[index])
