@@ -171,7 +171,7 @@ test.describe('before the gesture libraries arrive', () => {
         .evaluateAll((parts) =>
           parts
             .map((part) => [part.textContent, part.getBoundingClientRect().toJSON()])
-            .filter(([, { left, right }]) => left >= 0 && right <= innerWidth - 10),
+            .filter(([, { left, right }]) => left > 0 && right <= innerWidth - 10),
         );
     const still = await layout();
     expect(still.length).toBeGreaterThan(15);

@@ -2,8 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { TOUCH_TARGET } from '@Constants/metrics';
-import { themedStyles } from '@Hooks/useTheme';
+import { themedStyles, useTheme } from '@Hooks/useTheme';
+import { stylePerSize } from '@Utils/styles';
 
+import { Patch } from './leaves';
 import { Touchable } from './Touchable';
 
 const DOT = 6;
@@ -64,6 +66,7 @@ interface DotProps extends Pick<DotRowProps, 'onSelect' | 'name'>, DotSize {
 const Dot = memo(function Dot(props: DotProps) {
   const { label, position, selected, onSelect, name, pitch, height } = props;
   const styles = useStyles();
+  const { track } = useTheme().colors;
   return (
     <Touchable
       role="tab"
@@ -72,17 +75,19 @@ const Dot = memo(function Dot(props: DotProps) {
       testID={`${name}-dot-${position}`}
       tabIndex={pitch < FULL_DOTS.pitch ? -1 : 0}
       onPress={() => onSelect(position)}
-      style={[styles.target, { minWidth: pitch, minHeight: height }]}
+      style={[styles.target, wideAs(pitch), tallAs(height)]}
     >
-      <View style={styles.dot} />
+      <Patch width={DOT} height={DOT} borderRadius={DOT / 2} backgroundColor={track} />
     </Touchable>
   );
 });
 
+const wideAs = stylePerSize((minWidth) => ({ minWidth }));
+const tallAs = stylePerSize((minHeight) => ({ minHeight }));
+
 const useStyles = themedStyles((colors) => ({
   dots: { flexDirection: 'row', alignSelf: 'center', alignItems: 'center' },
   target: { alignItems: 'center', justifyContent: 'center' },
-  dot: { width: DOT, height: DOT, borderRadius: DOT / 2, backgroundColor: colors.track },
   marker: {
     position: 'absolute',
     height: DOT,

@@ -1,8 +1,9 @@
-import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import type { Tone } from '@Constants/palette';
 import { TEXT_VARIANTS, type TextVariant } from '@Constants/typography';
 import { themedStyles } from '@Hooks/useTheme';
+import { stylesOnDemand } from '@Utils/styles';
 
 interface LabelProps extends TextProps {
   variant?: TextVariant;
@@ -13,7 +14,7 @@ export function Label({ variant = 'body', tone = 'text', style, ...text }: Label
   return <Text {...text} style={[variants[variant], useTones()[tone], style]} />;
 }
 
-const variants = StyleSheet.create({ ...TEXT_VARIANTS });
+const variants = stylesOnDemand(TEXT_VARIANTS);
 
 const useTones = themedStyles(
   (colors) =>

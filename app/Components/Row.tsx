@@ -1,5 +1,7 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { stylePerSize } from '@Utils/styles';
+
 interface RowProps extends ViewProps {
   gap?: number;
   /** Pushes the ends apart. */
@@ -11,9 +13,11 @@ interface RowProps extends ViewProps {
 export const Row = ({ gap = 8, spread, wrap, style, ...view }: RowProps) => (
   <View
     {...view}
-    style={[styles.row, { columnGap: gap }, spread && styles.spread, wrap && styles.wrap, style]}
+    style={[styles.row, gapOf(gap), spread && styles.spread, wrap && styles.wrap, style]}
   />
 );
+
+const gapOf = stylePerSize((columnGap) => ({ columnGap }));
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },

@@ -1,8 +1,9 @@
 import { use } from 'react';
-import { StyleSheet } from 'react-native';
+import type { StyleSheet } from 'react-native';
 
 import type { Scheme, Theme } from '@Constants/palette';
 import { ThemeContext } from '@Contexts/theme';
+import { stylesOnDemand } from '@Utils/styles';
 
 export const useTheme = () => use(ThemeContext);
 
@@ -13,6 +14,6 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const built: Partial<Record<Scheme, Styles>> = {};
   return function useStyles(): Styles {
     const { scheme, colors } = useTheme();
-    return (built[scheme] ??= StyleSheet.create(build(colors)));
+    return (built[scheme] ??= stylesOnDemand(build(colors)));
   };
 }

@@ -44,28 +44,35 @@ function sessionText(quote: Quote, kind: AssetKind, { now, clock }: Moment) {
   return session.until ? `Closed · opens ${momentText(session.until, now, clock)}` : 'Closed';
 }
 
-/** A stale quote cannot vouch for its market's state, nor for what is moving now. */
-function describeQuote(asset: Asset, quote: Quote, stale: boolean, moment: Moment) {
-  const { now, clock } = moment;
-  const { kind } = asset;
-  const open = sessionOf(quote, now)?.open;
+/** All that the strip says of an asset, which is much less work than its page. */
+function describeMove({ kind }: Asset, quote: Quote, stale: boolean, now: number) {
+  const isClosed = sessionOf(quote, now)?.open === false;
   const day = tradingDayOf(quote);
-  const isPast = open === false || day < isoDay(wallClock(now, quote.utcOffsetMin));
-  const moving = stale ? undefined : outOfHoursOf(quote, kind, now);
-  const delayTone: Tone = open === false ? 'muted' : 'warning';
+  const isPast = isClosed || day < isoDay(wallClock(now, quote.utcOffsetMin));
+  const delayTone: Tone = isClosed ? 'muted' : 'warning';
   return {
     quote,
     stale,
-    price: priceText(quote.price, kind),
     change: describeChange(quote, kind),
-    unit: unitOf(asset, quote),
-    basis: kind === 'commodity' ? (isFuturesBased(asset) ? 'futures-based' : 'futures') : undefined,
-    time: momentText(quote.quotedAt, now, clock),
     /** The Delayed tag's colour, if it has one. */
     delayed: isDelayed(quote, kind, now) ? delayTone : undefined,
     /** The day that the change belongs to, unless that day is still going on. */
     pastDay: isPast ? day : undefined,
-    isOpen: !stale && open === true,
+  };
+}
+
+/** A stale quote cannot vouch for its market's state, nor for what is moving now. */
+function describeQuote(asset: Asset, quote: Quote, stale: boolean, moment: Moment) {
+  const { now, clock } = moment;
+  const { kind } = asset;
+  const moving = stale ? undefined : outOfHoursOf(quote, kind, now);
+  return {
+    ...describeMove(asset, quote, stale, now),
+    price: priceText(quote.price, kind),
+    unit: unitOf(asset, quote),
+    basis: kind === 'commodity' ? (isFuturesBased(asset) ? 'futures-based' : 'futures') : undefined,
+    time: momentText(quote.quotedAt, now, clock),
+    isOpen: !stale && sessionOf(quote, now)?.open === true,
     session: stale ? undefined : sessionText(quote, kind, moment),
     moving: moving && {
       name: kind === 'index' ? `${moving.name} now` : moving.name,
@@ -82,6 +89,11 @@ export type QuoteText = ReturnType<typeof describeQuote>;
 export const describeState = (asset: Asset, state: QuoteState, moment: Moment) =>
   'payload' in state && state.payload
     ? describeQuote(asset, state.payload, state.status === 'stale', moment)
+    : undefined;
+
+export const moveInState = (asset: Asset, state: QuoteState, now: number) =>
+  'payload' in state && state.payload
+    ? describeMove(asset, state.payload, state.status === 'stale', now)
     : undefined;
 
 /** Why there is no price to show. */
@@ -115,14 +127,14 @@ export function spokenQuote(asset: Asset, state: QuoteState, moment: Moment) {
 }
 
 /** An asset's move alone: "Apple down 0.35% on Tuesday". */
-export function spokenMove(asset: Asset, state: QuoteState, moment: Moment) {
-  const text = describeState(asset, state, moment);
+export function spokenMove(asset: Asset, state: QuoteState, { now }: Pick<Moment, 'now'>) {
+  const text = moveInState(asset, state, now);
   if (!text) return `${asset.displayName}: ${absenceText(state)}`;
   return joinPresent(
     ' ',
     asset.displayName,
-    text.change?.brief.spoken ?? text.price,
-    text.pastDay && `on ${dayName(text.pastDay, moment.now, 'EEEE')}`,
+    text.change?.brief.spoken ?? priceText(text.quote.price, asset.kind),
+    text.pastDay && `on ${dayName(text.pastDay, now, 'EEEE')}`,
     text.stale ? '(stale)' : text.delayed === 'warning' && '(delayed)',
   );
 }

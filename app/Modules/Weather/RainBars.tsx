@@ -1,19 +1,21 @@
 import { chanceInHour, type ForecastHour, POSSIBLE_PCT } from '@morning-board/contract';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Label } from '@Components/Label';
+import { Patch } from '@Components/leaves';
 import { Row } from '@Components/Row';
-import { themedStyles } from '@Hooks/useTheme';
+import { useTheme } from '@Hooks/useTheme';
 import { usePreference } from '@Services/Saved/preferences';
 
 import { hourText } from './wording';
 
 const [MIN_HEIGHT, MAX_HEIGHT] = [2, 24];
 const MIN_BARS = 6;
+const FAINT = 0.35;
 
 /** Each hour's chance of precipitation. The advice and the open card say the same in words. */
 export function RainBars({ hours, narrow }: { hours: ForecastHour[]; narrow: boolean }) {
-  const styles = useStyles();
+  const bar = { flex: 1, borderRadius: 2, backgroundColor: useTheme().colors.weather };
   const clock = usePreference('clock');
   if (hours.length < MIN_BARS) return null;
   const ticks = hours.filter(
@@ -27,8 +29,8 @@ export function RainBars({ hours, narrow }: { hours: ForecastHour[]; narrow: boo
         {hours.map((hour) => {
           const chance = chanceInHour(hour) ?? 0;
           const height = MIN_HEIGHT + ((MAX_HEIGHT - MIN_HEIGHT) * chance) / 100;
-          const faint = chance < POSSIBLE_PCT && styles.faint;
-          return <View key={hour.time} style={[styles.bar, faint, { height }]} />;
+          const opacity = chance < POSSIBLE_PCT ? FAINT : 1;
+          return <Patch key={hour.time} {...bar} height={height} opacity={opacity} />;
         })}
       </Row>
       <Row gap={0} spread>
@@ -48,11 +50,9 @@ export function RainBars({ hours, narrow }: { hours: ForecastHour[]; narrow: boo
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   chart: { width: 94, gap: 2 },
   narrow: { width: 70 },
   bars: { height: MAX_HEIGHT, alignItems: 'flex-end' },
-  bar: { flex: 1, borderRadius: 2, backgroundColor: colors.weather },
-  faint: { opacity: 0.35 },
   tick: { fontSize: 10, lineHeight: 12 },
-}));
+});

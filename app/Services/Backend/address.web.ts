@@ -2,4 +2,6 @@ import { ifPrivateInTransit } from './transit';
 
 export const userChoosesServer = () => false;
 
-export const backendAddress = () => ifPrivateInTransit(window.location.origin);
+const address = ifPrivateInTransit(window.location.origin);
+
+export const backendAddress = () => address;

@@ -12,16 +12,15 @@ interface CacheDeclaration<Payload> {
   migrate?: (payload: unknown, version: number) => unknown;
 }
 
+const AROUND_PAYLOAD = {
+  inputs: z.string(),
+  // Format 1 wrote it as text.
+  fetchedAt: z.union([z.number(), z.pipe(z.iso.datetime(), z.transform(Date.parse))]),
+  awaitsRest: z.optional(z.boolean()),
+};
+
 export const loadedSchema = <Payload>(payload: z.ZodMiniType<Payload>) =>
-  z.optional(
-    z.object({
-      inputs: z.string(),
-      payload,
-      // Format 1 wrote it as text.
-      fetchedAt: z.union([z.number(), z.pipe(z.iso.datetime(), z.transform(Date.parse))]),
-      awaitsRest: z.optional(z.boolean()),
-    }),
-  );
+  z.optional(z.object({ ...AROUND_PAYLOAD, payload }));
 
 const earlierSchema = loadedSchema(z.unknown());
 

@@ -7,12 +7,14 @@ import { Touchable } from '@Components/Touchable';
 import { CARD_PADDING, TOUCH_TARGET } from '@Constants/metrics';
 import { useModuleSlot } from '@Contexts/moduleSlot';
 import { useChunk } from '@Hooks/useChunk';
+import { useNow } from '@Hooks/useNow';
 import { themedStyles } from '@Hooks/useTheme';
 
 import { dayFiguresOf } from '../dayFigures';
+import { useQuoteStates } from '../useQuotes';
 import { useQuoteText } from '../useQuoteText';
 import type { WatchedAsset } from '../watchlist';
-import { shortNameOf, spokenMove } from '../wording';
+import { moveInState, shortNameOf, spokenMove } from '../wording';
 import { STRIP_OVERHANG } from './layout';
 
 const MAX_NAME_LENGTH = 16;
@@ -32,9 +34,13 @@ export const MoveStrip = memo(function MoveStrip({ assets, index, onTurn }: Move
   const styles = useStyles();
   const [only] = assets.length === 1 ? assets : [];
   const { width } = useModuleSlot();
-  // A browser's first frame leaves out those beyond the card's edge.
+  // A browser's first frame leaves out those that are not in sight.
   const whole = useChunk('parts', false).code !== undefined;
-  const drawn = whole ? assets : assets.slice(0, Math.ceil(width / NARROWEST_MOVE) + 1);
+  const drawn = whole
+    ? assets
+    : assets
+        .filter(({ position }) => position !== index)
+        .slice(0, Math.ceil(width / NARROWEST_MOVE));
   return (
     <View style={styles.strip}>
       <View style={styles.rule} />
@@ -64,14 +70,16 @@ const Move = memo(function Move({
   onTurn,
 }: { asset: WatchedAsset } & Pick<MoveStripProps, 'onTurn'>) {
   const styles = useStyles();
-  const { state, moment, text } = useQuoteText(asset);
+  const state = useQuoteStates()(asset.symbol);
+  const now = useNow();
+  const text = moveInState(asset, state, now);
   const brief = text?.change?.brief;
   const name = shortNameOf(asset);
   const isLate = text && (text.stale || text.delayed === 'warning');
   return (
     <Touchable
       testID={`markets-move-${asset.symbol}`}
-      aria-label={spokenMove(asset, state, moment)}
+      aria-label={spokenMove(asset, state, { now })}
       onPress={() => onTurn(asset.position)}
       style={styles.item}
     >

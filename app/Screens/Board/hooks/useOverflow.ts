@@ -4,11 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CARD_GAP } from '@Constants/metrics';
 import { useWindow } from '@Hooks/useWindow';
+import { watchSizes } from '@Utils/sizeWatch';
 
 /** The views that make up the board's height, by name. */
 export interface Measured {
   /** Props for the view with that name. */
-  track: (name: string) => { ref: (view: View | null) => void; onLayout: () => void };
+  track: (name: string) => { ref: (view: View | null) => void; onLayout?: () => void };
   heightOf: (names: string[]) => number;
 }
 
@@ -20,12 +21,17 @@ export function useOverflow(columns: string[][], above: string[]) {
   const judge = useRef<() => void>(undefined);
 
   const [measured] = useState((): Measured => {
-    const views = new Map<string, View | null>();
+    const views = new Map<string, View>();
+    const { observe, onLayout } = watchSizes(() => judge.current?.());
     const heightOf = (name: string) => views.get(name)?.getBoundingClientRect().height ?? 0;
     return {
       track: (name) => ({
-        ref: (view) => void (view && views.set(name, view)),
-        onLayout: () => judge.current?.(),
+        ref(view) {
+          if (!view || view === views.get(name)) return;
+          views.set(name, view);
+          observe(view);
+        },
+        onLayout,
       }),
       heightOf: (names) => names.reduce((total, name) => total + heightOf(name), 0),
     };
