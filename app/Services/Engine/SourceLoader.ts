@@ -23,6 +23,17 @@ import {
 
 const DEVICE_FAULT = 'Could not read this from the device';
 
+let gathering: Promise<void> | undefined;
+
+/** Replies that came while the app was busy go on together, so that they are drawn in one pass. */
+const withOtherReplies = () =>
+  (gathering ??= new Promise((resolve) => {
+    setTimeout(() => {
+      gathering = undefined;
+      resolve();
+    });
+  }));
+
 /** Keeps one request of one source loaded. New inputs get a new loader. */
 export class SourceLoader<Payload> implements Progress<Payload> {
   readonly inputs: string;
@@ -60,7 +71,7 @@ export class SourceLoader<Payload> implements Progress<Payload> {
   }
 
   get data() {
-    return queryClient.getQueryData<Loaded<Payload>>(this.queryKey);
+    return this.observer.getCurrentQuery().state.data;
   }
 
   get dependency() {
@@ -93,6 +104,7 @@ export class SourceLoader<Payload> implements Progress<Payload> {
     const { data: previous, followUp } = this;
     const loading = this.request.load({ signal, previous, followUp });
     const { payload, partial, onKept } = await withDeadline(loading, CALL_TIMEOUT);
+    if (this.source.remote) await withOtherReplies();
     // The data may have been deleted meanwhile, or the board switched.
     if (signal.aborted) throw new Error('Cancelled');
 
