@@ -7,7 +7,7 @@ import { SafeAreaRoot } from '@Components/SafeAreaRoot';
 import { TapShield } from '@Components/TapShield';
 import { Themed } from '@Contexts/theme';
 import { useTheme } from '@Hooks/useTheme';
-import { AppStack } from '@Routes/AppStack';
+import { AppScreens } from '@Routes/AppScreens';
 import { Overlays } from '@Routes/Overlays';
 import { loadFonts } from '@Services/Device/fonts';
 import { noteTouch } from '@Services/Device/presence';
@@ -36,7 +36,7 @@ export function App() {
               onPointerUp={noteTouch}
               style={styles.screens}
             >
-              <AppStack />
+              <AppScreens />
             </View>
             <Overlays />
             <TapShield />

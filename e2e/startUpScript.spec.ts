@@ -15,6 +15,7 @@ const allScripts = () =>
 const DEFERRED = {
   Reanimated: '[Reanimated]',
   'Gesture Handler': 'onGestureHandlerStateChange',
+  'React Navigation': "Couldn't find a navigation object",
   'the map': 'maplibregl-canvas',
   'the town table': 'Ouagadougou',
 };

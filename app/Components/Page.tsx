@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET } from '@Constants/metrics';
-import { navigatorRef } from '@Services/navigator';
+import { goBack } from '@Services/navigator';
 
 import { IconButton } from './Buttons';
 import { Label } from './Label';
@@ -20,7 +20,7 @@ interface PageProps {
 export const Page = ({ title, action, children }: PageProps) => (
   <Screen>
     <Row gap={0} style={styles.bar}>
-      <IconButton title="Back" icon="chevron-back" onPress={() => navigatorRef.goBack()} />
+      <IconButton title="Back" icon="chevron-back" onPress={goBack} />
       <Label variant="subtitle" role="heading" style={styles.title}>
         {title}
       </Label>

@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, MAX_COLUMN_WIDTH } from '@Constants/metrics';
+import { InFrontContext } from '@Contexts/inFront';
 import { themedStyles } from '@Hooks/useTheme';
 import { useNotices } from '@Services/notices';
 import { useSheet } from '@Services/sheets';
@@ -36,7 +36,7 @@ export function Screen({ children, footer, maxWidth = MAX_COLUMN_WIDTH }: Screen
 
 /** A notice takes room from the screen instead of lying on it, so it covers no control. */
 function NoticeRoom({ clearance }: { clearance: number }) {
-  const inFront = useIsFocused();
+  const inFront = use(InFrontContext);
   const underSheet = useSheet((sheet) => sheet !== undefined);
   const anyNotice = useNotices((notices) => notices.length > 0);
   if (!anyNotice || !inFront || underSheet) return null;

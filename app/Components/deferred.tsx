@@ -8,6 +8,11 @@ import { StateView } from './StateView';
 type Parts = Chunks['parts'];
 type PropsOf<Name extends keyof Parts> = ComponentProps<Parts[Name]> & object;
 
+export function MissingChunk({ retry }: { retry: () => void }) {
+  const message = 'This needs a connection the first time.';
+  return <StateView height={0} state={{ status: 'error', message, retry }} />;
+}
+
 /**
  * A component from `Routes/deferredParts`. A phone draws it at once; a browser, when its code has
  * arrived. With a `Placeholder` it waits for the fetch that follows the first paint.
@@ -22,8 +27,6 @@ export function deferred<Name extends keyof Parts>(
     const Part = useDeferredValue(code)?.[name] as typeof Placeholder;
     const Shown = Part ?? Placeholder;
     if (Shown) return <Shown {...props} />;
-    if (code || !retry) return null;
-    const message = 'This needs a connection the first time.';
-    return <StateView height={0} state={{ status: 'error', message, retry }} />;
+    return !code && retry && <MissingChunk retry={retry} />;
   };
 }

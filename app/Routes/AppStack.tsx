@@ -1,33 +1,46 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { memo, useEffect } from 'react';
+import { memo, type ReactElement, useEffect, useLayoutEffect } from 'react';
 
-import { deferred } from '@Components/deferred';
+import { InFrontContext } from '@Contexts/inFront';
 import { useTheme } from '@Hooks/useTheme';
 import { MODULE_PAGES } from '@Modules/registry';
-import { BoardScreen } from '@Screens/Board/BoardScreen';
+import { OnboardingScreen } from '@Screens/Onboarding/OnboardingScreen';
+import { ReminderScreen } from '@Screens/Reminder/ReminderScreen';
+import { ConnectScreen, ServerScreen } from '@Screens/Server/ServerScreens';
+import { SettingsScreen } from '@Screens/Settings/SettingsScreen';
+import { UnitsScreen } from '@Screens/Units/UnitsScreen';
 import { backendAddress, userChoosesServer } from '@Services/Backend/address';
 import { followHistory } from '@Services/Device/history';
-import { navigatorRef } from '@Services/navigator';
+import { usePresence } from '@Services/Device/presence';
+import { goToAwaitedScreen, navigatorRef } from '@Services/navigator';
 import { usePreference } from '@Services/Saved/preferences';
 import { useFromStore } from '@Services/Storage/store';
 import type { StackRoutes } from '@Types/navigation';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-// Without a header of our own, a browser would load the stock one only to hide it.
+// Without a header of our own, a browser would draw the stock one only to hide it.
 const NO_HEADER = { headerShown: false, header: () => null };
-
-const Connect = deferred('ConnectScreen');
-const Onboarding = deferred('OnboardingScreen');
-const Settings = deferred('SettingsScreen');
-const Units = deferred('UnitsScreen');
-const Reminder = deferred('ReminderScreen');
-const Server = deferred('ServerScreen');
 
 const lacksServer = () => userChoosesServer() && !backendAddress();
 
-export const AppStack = memo(function AppStack() {
+const InStack = ({ children }: { children: ReactElement }) => (
+  <InFrontContext value={useIsFocused()}>{children}</InFrontContext>
+);
+
+function BoardRoute({ children }: { children?: ReactElement }) {
+  const inFront = useIsFocused();
+  useLayoutEffect(() => {
+    if (!inFront) return;
+    usePresence.setState({ boardShown: true });
+    return () => usePresence.setState({ boardShown: false });
+  }, [inFront]);
+  return children;
+}
+
+/** Without `board`, the Board's route is empty, for a Board that is drawn over it. */
+export const AppStack = memo(function AppStack({ board }: { board?: ReactElement }) {
   const { scheme, colors } = useTheme();
   const onboarded = usePreference('onboardingDone');
   const unconnected = useFromStore(lacksServer);
@@ -39,23 +52,31 @@ export const AppStack = memo(function AppStack() {
   };
 
   return (
-    <NavigationContainer ref={navigatorRef} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={NO_HEADER}>
+    <NavigationContainer
+      ref={navigatorRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={goToAwaitedScreen}
+    >
+      <Stack.Navigator
+        screenOptions={NO_HEADER}
+        screenLayout={({ children }) => <InStack>{children}</InStack>}
+      >
         {unconnected ? (
-          <Stack.Screen name="Connect" component={Connect} />
+          <Stack.Screen name="Connect" component={ConnectScreen} />
         ) : onboarded ? (
           <>
-            <Stack.Screen name="Board" component={BoardScreen} />
-            <Stack.Screen name="Settings" component={Settings} />
+            <Stack.Screen name="Board">{() => <BoardRoute>{board}</BoardRoute>}</Stack.Screen>
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
             {MODULE_PAGES.map(({ route, Page }) => (
               <Stack.Screen key={route} name={route} component={Page} />
             ))}
-            <Stack.Screen name="Units" component={Units} />
-            <Stack.Screen name="Reminder" component={Reminder} />
-            <Stack.Screen name="Server" component={Server} />
+            <Stack.Screen name="Units" getComponent={() => UnitsScreen} />
+            <Stack.Screen name="Reminder" getComponent={() => ReminderScreen} />
+            <Stack.Screen name="Server" getComponent={() => ServerScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={Onboarding} />
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { deferred } from '@Components/deferred';
-import { useAfterFirstPaint } from '@Hooks/useAfterFirstPaint';
+import { useStartUpOver } from '@Hooks/useStartUpOver';
 import { useChunk } from '@Hooks/useChunk';
 import { useHealth } from '@Hooks/useHealth';
 import { checkForUpgrade } from '@Services/Device/upgrade';
@@ -10,19 +10,21 @@ import { keepReminderScheduled } from '@Services/Push/reminder';
 const SheetHost = deferred('SheetHost', () => null);
 const NoticeHost = deferred('NoticeHost', () => null);
 
-export const Overlays = () => (
-  <>
-    <SheetHost />
-    <NoticeHost />
-    {useAfterFirstPaint() && <WorkAfterFirstPaint />}
-  </>
-);
+export function Overlays() {
+  useEffect(keepReminderScheduled, []);
+  return (
+    <>
+      <SheetHost />
+      <NoticeHost />
+      {useStartUpOver() && <WorkAfterStartUp />}
+    </>
+  );
+}
 
-function WorkAfterFirstPaint() {
+function WorkAfterStartUp() {
   useChunk('parts');
   // Its reply tells a demo from a live backend, even when every card is fresh.
   useHealth();
-  useEffect(keepReminderScheduled, []);
   useEffect(() => void checkForUpgrade(), []);
   return null;
 }

@@ -7,8 +7,5 @@ export * from '@Modules/Markets/deferredParts';
 export * from '@Modules/News/deferredParts';
 export { CardMenu } from '@Screens/Board/Components/CardMenu';
 export { DraggableCards } from '@Screens/Board/Components/DraggableCards';
-export { OnboardingScreen } from '@Screens/Onboarding/OnboardingScreen';
-export { ReminderScreen } from '@Screens/Reminder/ReminderScreen';
-export { ConnectScreen, ServerScreen } from '@Screens/Server/ServerScreens';
-export { SettingsScreen } from '@Screens/Settings/SettingsScreen';
-export { UnitsScreen } from '@Screens/Units/UnitsScreen';
+
+export { AppStack } from './AppStack';

@@ -1,4 +1,3 @@
-import { Asset } from 'expo-asset';
 import { addProtocol, getVersion, Map as MapView, setWorkerUrl } from 'maplibre-gl';
 import { Protocol } from 'pmtiles';
 import { useEffect, useRef } from 'react';
@@ -12,7 +11,7 @@ import { mapStyle } from './mapStyle';
 // Metro cannot bundle the worker, so the web build copies it from maplibre-gl.
 setWorkerUrl(`/assets/maplibre-gl-worker-${getVersion()}.mjs`);
 
-const tilesUri = Asset.fromModule(worldTiles).uri;
+const tilesUri = String(worldTiles);
 
 export function MapCanvas({ latitude, longitude, zoom }: Point & { zoom: number }) {
   const { colors } = useTheme();

@@ -1,9 +1,9 @@
 import { useMemo, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Label } from '@Components/Label';
+import { Circle, Path, Svg } from '@Components/shapes';
 import { useChunk } from '@Hooks/useChunk';
 import { themedStyles, useTheme } from '@Hooks/useTheme';
 import type { Point } from '@Utils/geo';
@@ -62,16 +62,18 @@ export function MapPreview({ latitude, longitude, label }: MapPreviewProps) {
             </Label>
           </View>
         ))}
-        <Svg {...PIN} viewBox="0 0 26 34" style={styles.pin}>
-          <Path
-            d="M13 33C9 27 1 21 1 13a12 12 0 0 1 24 0c0 8-8 14-12 20z"
-            fill={colors.button}
-            stroke={colors.onButton}
-            strokeWidth={1.5}
-            strokeLinejoin="round"
-          />
-          <Circle cx={13} cy={13} r={4.5} fill={colors.onButton} />
-        </Svg>
+        <View style={styles.pin}>
+          <Svg {...PIN} viewBox="0 0 26 34">
+            <Path
+              d="M13 33C9 27 1 21 1 13a12 12 0 0 1 24 0c0 8-8 14-12 20z"
+              fill={colors.button}
+              stroke={colors.onButton}
+              strokeWidth={1.5}
+              strokeLinejoin="round"
+            />
+            <Circle cx={13} cy={13} r={4.5} fill={colors.onButton} />
+          </Svg>
+        </View>
         <Label variant="caption" maxFontSizeMultiplier={1} style={styles.credit}>
           Natural Earth · © GeoNames
         </Label>

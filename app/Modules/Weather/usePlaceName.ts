@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import * as z from 'zod/mini';
 
-import { useAfterFirstPaint } from '@Hooks/useAfterFirstPaint';
 import { useChunk } from '@Hooks/useChunk';
 import { storedValue } from '@Services/Storage/storedValue';
 import { coarsen, type Point, pointText } from '@Utils/geo';
@@ -18,7 +17,7 @@ const namedPlace = storedValue({
 export function usePlaceName(place: Point | undefined) {
   const point = place && pointText(coarsen(place));
   const saved = namedPlace.use();
-  const wanted = useAfterFirstPaint() && !!point && saved?.point !== point;
+  const wanted = !!point && saved?.point !== point;
   const townNear = useChunk('towns', wanted).code?.townNear;
   // Not again when the saved name changes: two tabs could take turns to replace it.
   useEffect(() => {

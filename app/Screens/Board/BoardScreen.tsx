@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +12,7 @@ import { CARD_GAP, GUTTER } from '@Constants/metrics';
 import { useTheme } from '@Hooks/useTheme';
 import { shownModules, useArrangement } from '@Modules/arrangement';
 import { DemoBanner } from '@Modules/DemoBanner';
-import { useOnline, usePresence } from '@Services/Device/presence';
+import { useOnline } from '@Services/Device/presence';
 import { refreshBoard } from '@Services/Engine/engine';
 import { goTo } from '@Services/navigator';
 import type { BoardModule } from '@Types/boardModule';
@@ -28,11 +27,6 @@ import { useArrangingHint } from './hooks/useArrangingHint';
 import { useBoardLayout } from './hooks/useBoardLayout';
 import { useOverflow } from './hooks/useOverflow';
 
-function reportBoardShown() {
-  usePresence.setState({ boardShown: true });
-  return () => usePresence.setState({ boardShown: false });
-}
-
 export function BoardScreen() {
   const modules = shownModules(useArrangement());
   const { columns, cardWidth, boardWidth } = useBoardLayout(modules);
@@ -41,7 +35,6 @@ export function BoardScreen() {
   const online = useOnline();
   const { muted } = useTheme().colors;
   const { bottom } = useSafeAreaInsets();
-  useFocusEffect(reportBoardShown);
   useArrangingHint(modules.length > 1);
 
   const [refreshing, setRefreshing] = useState(false);

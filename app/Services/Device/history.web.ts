@@ -11,7 +11,8 @@ const SHEET = 'sheet';
 const entrySchema = z.object({ trail: z.array(z.string()) });
 const trailInHistory = (): Trail => entrySchema.safeParse(history.state).data?.trail ?? [];
 
-const stack = () => (navigatorRef.isReady() ? navigatorRef.getRootState() : undefined);
+const stack = () =>
+  navigatorRef.current?.isReady() ? navigatorRef.current.getRootState() : undefined;
 
 function trailOnScreen(): Trail {
   const screens = stack()?.routes.slice(1) ?? [];
@@ -30,7 +31,7 @@ function show(trail: Trail) {
     name,
     key: keyOf(name),
   }));
-  navigatorRef.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
+  navigatorRef.current?.dispatch(CommonActions.reset({ index: routes.length - 1, routes }));
 }
 
 /**
@@ -81,12 +82,14 @@ export function followHistory() {
     due = setTimeout(record);
   }
 
+  // A sheet may have opened before the stack came.
+  recordSoon();
   window.addEventListener('popstate', arrive);
   const stops = [
-    navigatorRef.addListener('state', recordSoon),
+    navigatorRef.current?.addListener('state', recordSoon),
     useSheet.subscribe(recordSoon),
     () => window.removeEventListener('popstate', arrive),
     () => clearTimeout(due),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => stops.forEach((stop) => stop?.());
 }

@@ -120,3 +120,5 @@ export const reload = (source: Source) => loaders.get(source)?.retry();
 export async function settled(source: Source) {
   while (loaders.get(source)?.loading) await loaders.get(source)?.loading;
 }
+
+export const allSettled = () => Promise.all(activeSources().map(settled));

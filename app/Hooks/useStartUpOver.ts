@@ -1,0 +1,24 @@
+import { startTransition, useEffect, useState } from 'react';
+
+import { allSettled } from '@Services/Engine/engine';
+
+/** From the first paint. A slow reply is not waited for. */
+const REPLIES_FIRST_MS = 500;
+
+/** False until the first frame and then the cards' replies have been drawn, which other work would delay. */
+export function useStartUpOver(): boolean {
+  const [over, setOver] = useState(false);
+  useEffect(() => {
+    const end = () => startTransition(() => setOver(true));
+    let timer: ReturnType<typeof setTimeout>;
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(end, REPLIES_FIRST_MS);
+      void allSettled().then(() => requestAnimationFrame(() => setTimeout(end)));
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, []);
+  return over;
+}

@@ -1,0 +1,69 @@
+// What a user can do with the first frame, before the rest of the app's code has come.
+import { button, expect, test } from './support/fixtures';
+import { openSavedBoard } from './support/savedBoard';
+
+const PARTS = '**/deferredParts*';
+
+test.use({ serviceWorkers: 'block' });
+
+/** Returns a function that lets the code through. */
+async function holdParts(page) {
+  let letThrough;
+  const allowed = new Promise((resolve) => (letThrough = resolve));
+  await page.route(PARTS, (route) => allowed.then(() => route.continue()));
+  return letThrough;
+}
+
+test('Settings opens once its code is there, and Back finds the same Board', async ({
+  page,
+  server,
+}) => {
+  const letThrough = await holdParts(page);
+  await openSavedBoard(page, server.url);
+  const header = await page.getByTestId('board-header').elementHandle();
+  await page.getByTestId('open-settings').tap();
+  await expect(page.getByTestId('card-weather')).toBeVisible();
+
+  letThrough();
+  await expect(page.getByTestId('settings-delete')).toBeVisible();
+  await expect(page.getByTestId('card-weather')).toBeHidden();
+  await expect.poll(() => page.evaluate(() => history.state?.trail)).toEqual(['Settings']);
+  await page.goBack();
+  await expect.poll(() => header.isVisible()).toBe(true);
+});
+
+test('when the code cannot come, Settings says so below the Board, and Retry opens it', async ({
+  page,
+  server,
+}) => {
+  await page.route(PARTS, (route) => route.abort());
+  await openSavedBoard(page, server.url);
+  await page.getByTestId('open-settings').tap();
+  await expect(page.getByText('This needs a connection the first time.')).toBeInViewport();
+  await expect(page.getByTestId('card-weather')).toBeInViewport();
+
+  await page.unroute(PARTS);
+  await button(page, 'Retry').tap();
+  await expect(page.getByTestId('settings-delete')).toBeVisible();
+});
+
+test('a page of Markets that was turned early stays turned', async ({ page, server }) => {
+  const letThrough = await holdParts(page);
+  await openSavedBoard(page, server.url);
+  await page.getByTestId('markets-move-GOLD').tap();
+  await expect(page.getByTestId('markets-page-GOLD')).toBeVisible();
+
+  letThrough();
+  await expect(page.getByTestId('board').locator('[style*="z-index"]').first()).toBeAttached();
+  await expect(page.getByTestId('carousel-content-container')).toBeVisible();
+  await expect(page.getByTestId('markets-page-GOLD')).toBeInViewport({ ratio: 1 });
+});
+
+test('a card that hangs does not keep the code away', async ({ page, server, providers }) => {
+  providers.set('weather', 'hang');
+  await openSavedBoard(page, server.url);
+  await expect(page.getByTestId('carousel-content-container')).toBeVisible();
+  await expect(
+    page.getByTestId('card-weather').getByLabel('Loading', { exact: true }),
+  ).toBeVisible();
+});
