@@ -7,11 +7,12 @@ import { MAX_OWN_BACK_OFF_MS } from '../upstream/pause';
 import { warnOfBug } from '../util/log';
 import { NotAsked, Problem } from '../util/problem';
 import { MINUTE, SECOND } from '../util/time';
+import { Packed } from './packed';
 import { isCurrent, type Reading } from './reading';
 import type { SharedReadings } from './sharedReadings';
 
 const MAX_ENTRIES = 10_000;
-const MAX_JSON_CHARACTERS = 8_000_000;
+const MAX_JSON_BYTES = 8_000_000;
 const FIRST_RETRY_MS = SECOND;
 
 /** Something that is the same for every user, and how to get it. */
@@ -25,9 +26,10 @@ export interface Resource<Value> {
 }
 
 export class Cache {
-  readonly #readings = new LRUCache<string, Reading<unknown>>({
+  readonly #readings = new LRUCache<string, Packed<Reading<unknown>>>({
     max: MAX_ENTRIES,
-    maxSize: MAX_JSON_CHARACTERS,
+    maxSize: MAX_JSON_BYTES,
+    sizeCalculation: ({ bytes }) => bytes,
     ttl: MINUTE,
     ttlAutopurge: true,
   });
@@ -35,7 +37,7 @@ export class Cache {
 
   constructor(private readonly shared?: SharedReadings) {}
 
-  /** Never rejects, and gives the same object for as long as the reading is current. */
+  /** Never rejects, and gives the same object for as long as the reading is current and held. */
   read<Value>(resource: Resource<Value>): Reading<Value> | Promise<Reading<Value>> {
     const known = this.#known(resource);
     if (known && isCurrent(known)) return known;
@@ -80,7 +82,7 @@ export class Cache {
   }
 
   #known<Value>({ key }: Resource<Value>) {
-    return this.#readings.get(key) as Reading<Value> | undefined;
+    return this.#readings.get(key)?.value as Reading<Value> | undefined;
   }
 
   async #refresh<Value>(resource: Resource<Value>, known: Reading<Value> | undefined) {
@@ -88,11 +90,9 @@ export class Cache {
       ? this.shared.read(resource, known, (previous) => ask(resource, previous))
       : ask(resource, known));
     if (reading.notAsked) return reading;
-    const json = JSON.stringify(reading);
-    // The copy frees its strings from the provider's whole reply, which V8 would otherwise keep.
-    const copy = JSON.parse(json) as Reading<Value>;
-    this.#readings.set(resource.key, copy, { size: json.length, ttl: resource.keepMs });
-    return copy;
+    const packed = new Packed(reading);
+    this.#readings.set(resource.key, packed, { ttl: resource.keepMs });
+    return packed.value;
   }
 }
 
