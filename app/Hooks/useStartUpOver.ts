@@ -5,7 +5,7 @@ import { allSettled } from '@Services/Engine/engine';
 /** From the first paint. A slow reply is not waited for. */
 const REPLIES_FIRST_MS = 500;
 
-/** False until the first frame and then the cards' replies have been drawn, which other work would delay. */
+/** False until the first frame and the cards' replies are drawn, which other work would delay. */
 export function useStartUpOver(): boolean {
   const [over, setOver] = useState(false);
   useEffect(() => {

@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { deferred } from '@Components/deferred';
-import { useStartUpOver } from '@Hooks/useStartUpOver';
 import { useChunk } from '@Hooks/useChunk';
 import { useHealth } from '@Hooks/useHealth';
+import { useStartUpOver } from '@Hooks/useStartUpOver';
 import { checkForUpgrade } from '@Services/Device/upgrade';
 import { keepReminderScheduled } from '@Services/Push/reminder';
 

@@ -1,5 +1,5 @@
 // The board, propped up and left alone.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DAY, HOUR, MINUTE, SECOND } from '@Constants/durations';
 
@@ -181,6 +181,17 @@ describe('old data makes no claim about now', () => {
     await wait(15 * MINUTE - SECOND);
     expect(card('commute').join()).toMatch(/Arrive/);
     await wait(2 * SECOND);
+    expect(card('commute').join()).not.toMatch(CLAIMS);
+  });
+
+  test('a reply that came just as the timers stopped keeps the time that it came', async () => {
+    let answer;
+    backend.answers['/route'] = () => new Promise((resolve) => (answer = resolve));
+    await openCommute();
+    await act(async () => answer({ durationSec: 1680 }));
+    jest.setSystemTime(Date.now() + HOUR);
+    await wait();
+    expect(card('commute')).toContain('Updated 07:00');
     expect(card('commute').join()).not.toMatch(CLAIMS);
   });
 

@@ -104,12 +104,14 @@ export class SourceLoader<Payload> implements Progress<Payload> {
     const { data: previous, followUp } = this;
     const loading = this.request.load({ signal, previous, followUp });
     const { payload, partial, onKept } = await withDeadline(loading, CALL_TIMEOUT);
+    // Before any timer, since Android holds those for as long as the app is in the background.
+    const fetchedAt = Date.now();
     if (this.source.remote) await withOtherReplies();
     // The data may have been deleted meanwhile, or the board switched.
     if (signal.aborted) throw new Error('Cancelled');
 
     const awaitsRest = partial === true && !followUp;
-    const loaded = { inputs: this.inputs, payload, fetchedAt: Date.now(), awaitsRest };
+    const loaded = { inputs: this.inputs, payload, fetchedAt, awaitsRest };
     this.adopted = loaded;
     this.request.cache?.set(loaded);
     onKept?.();
