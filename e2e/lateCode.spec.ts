@@ -1,18 +1,9 @@
 // What a user can do with the first frame, before the rest of the app's code has come.
 import { button, expect, test } from './support/fixtures';
+import { holdParts, PARTS } from './support/lateParts';
 import { openSavedBoard } from './support/savedBoard';
 
-const PARTS = '**/deferredParts*';
-
 test.use({ serviceWorkers: 'block' });
-
-/** Returns a function that lets the code through. */
-async function holdParts(page) {
-  let letThrough;
-  const allowed = new Promise((resolve) => (letThrough = resolve));
-  await page.route(PARTS, (route) => allowed.then(() => route.continue()));
-  return letThrough;
-}
 
 test('Settings opens once its code is there, and Back finds the same Board', async ({
   page,
@@ -60,10 +51,10 @@ test('a page of Markets that was turned early stays turned', async ({ page, serv
 });
 
 test('a card that hangs does not keep the code away', async ({ page, server, providers }) => {
-  providers.set('weather', 'hang');
+  providers.set('route', 'hang');
   await openSavedBoard(page, server.url);
   await expect(page.getByTestId('carousel-content-container')).toBeVisible();
   await expect(
-    page.getByTestId('card-weather').getByLabel('Loading', { exact: true }),
+    page.getByTestId('card-commute').getByLabel('Loading', { exact: true }),
   ).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 import { button, expect, expectOrder, openSettings, test } from './support/fixtures';
+import { holdParts } from './support/lateParts';
 import { ASSETS, openSavedBoard } from './support/savedBoard';
 import { centreOf, swipe } from './support/touch';
 
@@ -156,9 +157,7 @@ test.describe('before the gesture libraries arrive', () => {
     page,
     server,
   }) => {
-    let letThrough;
-    const allowed = new Promise((resolve) => (letThrough = resolve));
-    await page.route('**/deferredParts*', (route) => allowed.then(() => route.continue()));
+    const letThrough = await holdParts(page);
     await page.clock.setFixedTime(Date.now());
     await openSavedBoard(page, server.url, { ...MARKETS_FIRST, assets: ASSETS.slice(0, 4) });
     const card = page.getByTestId('card-markets');
@@ -171,7 +170,9 @@ test.describe('before the gesture libraries arrive', () => {
         .evaluateAll((parts) =>
           parts
             .map((part) => [part.textContent, part.getBoundingClientRect().toJSON()])
-            .filter(([, { left, right }]) => left > 0 && right <= innerWidth - 10),
+            .filter(
+              ([, { left, right, width }]) => width > 0 && left >= 0 && right <= innerWidth - 10,
+            ),
         );
     const still = await layout();
     expect(still.length).toBeGreaterThan(15);

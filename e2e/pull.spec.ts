@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { PARTS } from './support/lateParts';
 import { openSavedBoard } from './support/savedBoard';
 import { centreOf, glide } from './support/touch';
 
@@ -25,7 +26,7 @@ for (const [list, withoutParts] of Object.entries(LISTS)) {
     providers,
     finger,
   }) => {
-    if (withoutParts) await page.route('**/deferredParts-*', (route) => route.abort());
+    if (withoutParts) await page.route(PARTS, (route) => route.abort());
     await openBoard({ page, server, providers });
     const disc = page.getByTestId('pull-to-refresh');
     const from = await centreOf(page.getByTestId('card-news'));
