@@ -59,8 +59,19 @@ export const mouseOn = ({ mouse, keyboard }: Page): Pointer => ({
   cancel: () => keyboard.press('Escape').then(() => mouse.up()),
 });
 
-/** Waits until the element has stopped moving. */
+/** Runs in the page. One animation may start another a frame or two after its end. */
+async function animationsOver() {
+  const willEnd = ({ playState, effect }: Animation) =>
+    playState === 'running' && effect?.getComputedTiming().endTime !== Infinity;
+  for (let stillFrames = 0; stillFrames < 3;) {
+    await new Promise(requestAnimationFrame);
+    stillFrames = document.getAnimations().some(willEnd) ? 0 : stillFrames + 1;
+  }
+}
+
+/** Waits until the element has stopped moving, and nothing that could push it still moves. */
 export async function centreOf(element: Locator): Promise<Spot> {
+  await element.evaluate(animationsOver);
   await element.scrollIntoViewIfNeeded();
   const box = await element.boundingBox();
   if (!box) throw new Error(`${element} is not on screen.`);
