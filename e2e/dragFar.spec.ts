@@ -1,4 +1,4 @@
-import { atRest, carryToRow, lifted, nextFrames } from './support/drag';
+import { atRest, carryToRow, draggableCard, lifted, nextFrames } from './support/drag';
 import { expect, expectOrder, openSettings, test } from './support/fixtures';
 import { ASSETS, openSavedBoard } from './support/savedBoard';
 import { centreOf, glide, mouseOn } from './support/touch';
@@ -89,8 +89,7 @@ test('cards of any height reach either end of a short board, also after one has 
   finger,
 }) => {
   await page.setViewportSize({ width: 375, height: 667 });
-  // A browser starts with cards that cannot be dragged.
-  await expect(page.getByTestId('board').locator('[style*="z-index: 0"]').first()).toBeAttached();
+  await expect(draggableCard(page)).toBeAttached();
   await expect(page.getByTestId('markets-dot-9')).toBeVisible();
   await page.getByTestId('expand-news').tap();
   await page.getByTestId('expand-markets').tap();

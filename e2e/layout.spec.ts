@@ -1,4 +1,5 @@
 import { startServer } from '../server/support/server';
+import { draggableCard } from './support/drag';
 import { button, expect, expectOrder, test } from './support/fixtures';
 import { addSafeAreas, doubleText, layoutFaults, SAFE_AREAS } from './support/layout';
 import { ASSETS, openSavedBoard } from './support/savedBoard';
@@ -75,6 +76,29 @@ onDemo(
     await expect(tiles(page)).toHaveCount(0);
   },
 );
+
+test('the cards slide, and do not jump, as the tiles come and go', async ({ page, server }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openSavedBoard(page, server.url);
+  await expect(page.getByTestId('markets-dot-9')).toBeVisible();
+  await expect(page.getByTestId('card-news')).toContainText('more');
+  // Slowed, so that a busy machine also draws frames on the way.
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Animation.setPlaybackRate', { playbackRate: 0.1 });
+  await page.evaluate(function look() {
+    const { y } = document.querySelector('[data-testid=board]').getBoundingClientRect();
+    (window.tops ??= new Set()).add(y);
+    requestAnimationFrame(look);
+  });
+
+  for (const count of [4, 0]) {
+    await page.evaluate(() => window.tops.clear());
+    await page.getByTestId('expand-news').tap();
+    await expect(tiles(page)).toHaveCount(count);
+    await centreOf(page.getByTestId('board'));
+    expect(await page.evaluate(() => window.tops.size)).toBeGreaterThan(2);
+  }
+});
 
 for (const [width, height, columns] of [
   [820, 1180, 2],
@@ -172,7 +196,7 @@ test('a held heading drags its card, and opens its menu when let go', async ({
   finger,
 }) => {
   await openSavedBoard(page, server.url);
-  await expect(page.getByTestId('board').locator('[style*="z-index"]').first()).toBeAttached();
+  await expect(draggableCard(page)).toBeAttached();
   const hold = async (id) => {
     const at = await centreOf(page.getByTestId(`heading-${id}`));
     await finger.down(at);

@@ -10,15 +10,22 @@ import type { SpringHeightProps } from './SpringHeight';
 export class SpringHeight extends Component<SpringHeightProps> {
   private readonly box = createRef<View & HTMLElement>();
   private running: Animation | undefined;
+  /** A size that was never painted is none to move from. */
+  private painted = false;
+
+  componentDidMount() {
+    requestAnimationFrame(() => (this.painted = true));
+  }
 
   getSnapshotBeforeUpdate({ size }: SpringHeightProps) {
-    const moves = size !== this.props.size && !matchMedia(REDUCED_MOTION).matches;
-    return (moves && this.box.current?.offsetHeight) || null;
+    const box = this.box.current;
+    const moves = this.painted && size !== this.props.size && !matchMedia(REDUCED_MOTION).matches;
+    return moves && box?.offsetWidth ? box.offsetHeight : null;
   }
 
   componentDidUpdate(_props: SpringHeightProps, _state: unknown, from: number | null) {
     const box = this.box.current;
-    if (!from || !box) return;
+    if (from === null || !box) return;
     this.running?.cancel();
     const height = [`${from}px`, `${box.offsetHeight}px`];
     this.running = box.animate({ height, overflow: ['hidden', 'hidden'] }, BROWSER_SPRING);

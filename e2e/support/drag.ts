@@ -69,6 +69,10 @@ export async function dragRow(...carried: Parameters<typeof carry>) {
   await atRest(page);
 }
 
+/** A browser starts with cards that cannot be dragged. */
+export const draggableCard = (page: Page) =>
+  page.getByTestId('board').locator('[style*="z-index: 0"]').first();
+
 export const lifted = (page: Page) => page.locator('[style*="z-index: 999"]');
 
 export const nextFrames = (page: Page) =>

@@ -8,6 +8,7 @@ import { Prompt } from '@Components/Prompt';
 import { PullToRefresh } from '@Components/PullToRefresh';
 import type { DragListHandle } from '@Components/Reorder/DragList';
 import { Screen } from '@Components/Screen';
+import { SpringHeight } from '@Components/SpringHeight';
 import { CARD_GAP, GUTTER } from '@Constants/metrics';
 import { useTheme } from '@Hooks/useTheme';
 import { shownModules, useArrangement } from '@Modules/arrangement';
@@ -68,7 +69,9 @@ export function BoardScreen() {
         <BoardHeader modules={modules} refreshing={refreshing} onRefresh={refresh} />
       </View>
       <SlotGroup arrangement={idsByColumn.join()} style={styles.body}>
-        {overflows && <GlanceRow modules={working} width={boardWidth} onShow={showCard} />}
+        <SpringHeight size={overflows}>
+          {overflows && <GlanceRow modules={working} width={boardWidth} onShow={showCard} />}
+        </SpringHeight>
         <CardList
           ref={list}
           columns={columns}
