@@ -1,4 +1,5 @@
 // What a user can do with the first frame, before the rest of the app's code has come.
+import { draggableCard } from './support/drag';
 import { button, expect, test } from './support/fixtures';
 import { holdParts, PARTS } from './support/lateParts';
 import { openSavedBoard } from './support/savedBoard';
@@ -45,9 +46,27 @@ test('a page of Markets that was turned early stays turned', async ({ page, serv
   await expect(page.getByTestId('markets-page-GOLD')).toBeVisible();
 
   letThrough();
-  await expect(page.getByTestId('board').locator('[style*="z-index"]').first()).toBeAttached();
+  await expect(draggableCard(page)).toBeAttached();
   await expect(page.getByTestId('carousel-content-container')).toBeVisible();
   await expect(page.getByTestId('markets-page-GOLD')).toBeInViewport({ ratio: 1 });
+});
+
+test('a keyboard keeps its place in a card, and dragging follows once it is put down', async ({
+  page,
+  server,
+}) => {
+  const letThrough = await holdParts(page);
+  await openSavedBoard(page, server.url);
+  await page.getByTestId('heading-weather').press('Tab');
+  await expect(page.getByTestId('expand-weather')).toBeFocused();
+
+  letThrough();
+  await expect(page.getByTestId('carousel-content-container')).toBeVisible();
+  await page.waitForTimeout(1500);
+  await expect(page.getByTestId('expand-weather')).toBeFocused();
+
+  await page.getByTestId('expand-news').tap();
+  await expect(draggableCard(page)).toBeAttached();
 });
 
 test('a card that hangs does not keep the code away', async ({ page, server, providers }) => {

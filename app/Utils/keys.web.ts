@@ -10,3 +10,5 @@ export const keyProps = (handlers: KeyHandlers) => ({
     handler();
   },
 });
+
+export const keyboardHasFocus = () => document.querySelector(':focus-visible') !== null;

@@ -3,6 +3,7 @@ import type { RefreshControlProps, ViewStyle } from 'react-native';
 
 import type { DragListHandle, DragRow } from '@Components/Reorder/DragList';
 import { useChunk } from '@Hooks/useChunk';
+import { keyboardHasFocus } from '@Utils/keys';
 
 import type { PlacedCard } from '../hooks/useBoardLayout';
 import { StillCards } from './StillCards';
@@ -30,7 +31,8 @@ export function CardList(props: CardListProps) {
     if (!Draggable || exchanged) return;
     const exchangeAtRest = () => {
       if (use.touched || Math.abs(Date.now() - use.at) < AT_REST_AFTER) return;
-      startTransition(() => setExchanged(true));
+      // New cards would lose a keyboard's place, and it moves them from their menus.
+      if (!keyboardHasFocus()) startTransition(() => setExchanged(true));
     };
     exchangeAtRest();
     const timer = setInterval(exchangeAtRest, AT_REST_AFTER);

@@ -6,7 +6,7 @@ import { GUTTER } from '@Constants/metrics';
 import type { CardListProps } from './CardList';
 
 interface StillCardsProps extends CardListProps {
-  onUse: (change: { offset: number } | { touched: boolean }) => void;
+  onUse: (change?: { offset: number } | { touched: boolean }) => void;
 }
 
 /** The board where cards cannot be dragged: in columns, and in a browser's first frame. */
@@ -36,6 +36,7 @@ export function StillCards({
       onTouchStart={() => onUse({ touched: true })}
       onTouchEnd={() => onUse({ touched: false })}
       onTouchCancel={() => onUse({ touched: false })}
+      onFocus={() => onUse()}
       contentContainerStyle={scroller.contentStyle}
       refreshControl={scroller.refreshControl}
     >
