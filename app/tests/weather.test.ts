@@ -19,7 +19,7 @@ import {
   texts,
   wait,
 } from './support/app';
-import { backend, callsTo, hang, reply } from './support/backend';
+import { after, backend, callsTo, hang, reply } from './support/backend';
 import { at, forecast, hoursFrom } from './support/data';
 import { phone, recorded, save, setClock, travelTo } from './support/phone';
 
@@ -159,6 +159,18 @@ test('the card names its town from the first frame on, and says its answer in a 
   expect(backend.requests.map(({ url }) => url).filter((url) => url !== '/health')).toEqual([
     '/weather',
   ]);
+});
+
+test('on a slow device, other work waits for a forecast that waited for the location', async () => {
+  await wait(1000);
+  phone.lastFix = new Promise((resolve) => setTimeout(resolve, 50, BRIGHTON));
+  phone.currentFix = BRIGHTON;
+  backend.answers['/weather'] = after(300, forecast(BRIGHTON));
+  const asked = () => backend.requests.map(({ url }) => url);
+  await openWeather({ location: 'granted' });
+  expect(asked()).toEqual(['/weather']);
+  await wait(300);
+  expect(asked()).toEqual(['/weather', '/health']);
 });
 
 test.each([[[]], [undefined]])("the day's chance counts when the hours are %p", async (hourly) => {

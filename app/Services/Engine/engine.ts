@@ -121,4 +121,7 @@ export async function settled(source: Source) {
   while (loaders.get(source)?.loading) await loaders.get(source)?.loading;
 }
 
-export const allSettled = () => Promise.all(activeSources().map(settled));
+export async function allSettled() {
+  // In turn, since a load that waits for an earlier source starts only then.
+  for (const source of activeSources()) await settled(source);
+}

@@ -85,7 +85,8 @@ export const location = {
   requestForegroundPermissionsAsync: async () => prompt('location'),
   async getLastKnownPositionAsync() {
     demandAccess('location');
-    return phone.lastFix && positionOf(phone.lastFix);
+    const fix = await phone.lastFix;
+    return fix && positionOf(fix);
   },
   async getCurrentPositionAsync() {
     demandAccess('location');
