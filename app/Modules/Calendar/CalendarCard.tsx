@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
 import { CardPrompt } from '@Components/CardPrompt';
@@ -13,6 +11,7 @@ import { rereadDevice } from '@Services/Engine/engine';
 import { usePreference } from '@Services/Saved/preferences';
 import type { DeviceEvent } from '@Types/calendar';
 import { payloadOf } from '@Utils/payloads';
+import { stylesOnDemand } from '@Utils/styles';
 
 import { EventRow, ROW_HEIGHT } from './EventRow';
 import { beganEarlier, closedRows, occurrenceKey } from './rules';
@@ -70,7 +69,7 @@ function Agenda({ events, now }: { events: DeviceEvent[]; now: number }) {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = stylesOnDemand({
   // The target reaches over the last row and into the card's padding.
   more: { justifyContent: 'center', marginTop: -11, marginBottom: -9 },
 });

@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
 import { CardPrompt } from '@Components/CardPrompt';
@@ -9,6 +7,7 @@ import { Touchable } from '@Components/Touchable';
 import { useModuleSlot } from '@Contexts/moduleSlot';
 import { goTo } from '@Services/navigator';
 import { payloadOf } from '@Utils/payloads';
+import { stylesOnDemand } from '@Utils/styles';
 import { joinPresent } from '@Utils/text';
 
 import { openTripSheet } from './openTripSheet';
@@ -96,6 +95,6 @@ export function CommuteCard() {
   );
 }
 
-const styles = StyleSheet.create({
+const styles = stylesOnDemand({
   swap: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 6 },
 });

@@ -1,6 +1,5 @@
 import type { Headline } from '@morning-board/contract';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
@@ -13,6 +12,7 @@ import { useNow } from '@Hooks/useNow';
 import { openPage } from '@Services/Device/browser';
 import { goTo } from '@Services/navigator';
 import { payloadOf } from '@Utils/payloads';
+import { stylesOnDemand } from '@Utils/styles';
 import { capitalise } from '@Utils/text';
 
 import { useRecordLook } from './lastLook';
@@ -90,7 +90,7 @@ const HeadlineRow = memo(function HeadlineRow({ title, url, byline, whole }: Hea
   );
 });
 
-const styles = StyleSheet.create({
+const styles = stylesOnDemand({
   // Short headlines share out the room that long ones would need, so new ones move no other card.
   row: { flexGrow: 1, justifyContent: 'center', paddingVertical: ROW_PADDING },
   whole: { paddingVertical: 5 },

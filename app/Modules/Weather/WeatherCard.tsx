@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
 import { CardPrompt } from '@Components/CardPrompt';
@@ -11,6 +9,7 @@ import { rereadDevice, settled } from '@Services/Engine/engine';
 import { goTo } from '@Services/navigator';
 import { notify } from '@Services/notices';
 import { payloadOf } from '@Utils/payloads';
+import { stylesOnDemand } from '@Utils/styles';
 import { joinPresent } from '@Utils/text';
 
 import { Forecast } from './Forecast';
@@ -78,4 +77,4 @@ export function WeatherCard() {
   );
 }
 
-const styles = StyleSheet.create({ ask: { marginTop: -4 }, buttons: { marginTop: 4, rowGap: 8 } });
+const styles = stylesOnDemand({ ask: { marginTop: -4 }, buttons: { marginTop: 4, rowGap: 8 } });

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PillButton } from '@Components/Buttons';
 import { CardFrame } from '@Components/CardFrame';
@@ -11,6 +11,7 @@ import { useModuleSlot } from '@Contexts/moduleSlot';
 import { announce } from '@Services/Device/announce';
 import { goTo } from '@Services/navigator';
 import { openSheet } from '@Services/sheets';
+import { stylesOnDemand } from '@Utils/styles';
 
 import { QuoteRow } from '../QuoteRow';
 import { SessionNote } from '../SessionNote';
@@ -135,4 +136,4 @@ export function MarketsCard() {
   );
 }
 
-const styles = StyleSheet.create({ list: { marginTop: 6, marginBottom: -5 } });
+const styles = stylesOnDemand({ list: { marginTop: 6, marginBottom: -5 } });
