@@ -4,6 +4,7 @@ import { connect } from 'node:net';
 import { test } from 'node:test';
 
 import { FeedParsers } from '../src/news/parsers';
+import { Transport } from '../src/upstream/transport';
 import { generateFeeds, HEAVY_FEEDS } from '../support/feeds';
 import { item, rss } from './feeds';
 import { startBoard } from './harness';
@@ -42,6 +43,37 @@ test('large feeds are read one straight after another', async (t) => {
   for (const id of ['feed-0', 'feed-1', 'feed-2']) {
     assert.equal((await get(`/news?sources=${id}`)).body.length, 10);
   }
+});
+
+test('of many large feeds two are in memory at a time, and one that fails makes room', async (t) => {
+  const { providers, get } = await startBoard(t, { feeds: generateFeeds(5, 3000) });
+  providers.set('news:feed-0', 'endless');
+  providers.set('news:feed-1', 'endless');
+  const { send } = Transport.prototype;
+  const count = { large: 0, reading: 0, most: 0, readWithoutRoom: 0 };
+  let allAreLarge;
+  const allHaveAsked = new Promise((resolve) => (allAreLarge = resolve));
+  t.mock.method(Transport.prototype, 'send', function (url, call, signal) {
+    let hadRoom = false;
+    async function onLarge() {
+      if (++count.large === 5) allAreLarge();
+      await call.onLarge();
+      count.most = Math.max(count.most, ++count.reading);
+      await allHaveAsked;
+      hadRoom = true;
+    }
+    return send.call(this, url, { ...call, onLarge }, signal).finally(() => {
+      count.reading--;
+      if (!hadRoom) count.readWithoutRoom++;
+    });
+  });
+
+  const replies = await Promise.all([0, 1, 2, 3, 4].map((at) => get(`/news?sources=feed-${at}`)));
+  assert.deepEqual(
+    replies.map(({ status }) => status),
+    [502, 502, 200, 200, 200],
+  );
+  assert.deepEqual(count, { large: 5, reading: 0, most: 2, readWithoutRoom: 0 });
 });
 
 test('a parse that outlasts its time is ended, and the next feed is read', async (t) => {

@@ -66,9 +66,10 @@ export function feedResource(
     keepMs: DAY,
     async load(lastGood) {
       const headers = { accept: ACCEPT, ...lastGood?.conditions };
-      const reply = await upstream.request(new URL(source.url), { headers });
-      const value = reply.status === 304 && lastGood ? lastGood : await toFeed(reply);
-      return { value, freshMs: FRESH_MS };
+      const reading: Promise<Feed> = upstream
+        .request(new URL(source.url), { headers, onLarge: () => parsers.roomFor(reading) })
+        .then((reply) => (reply.status === 304 && lastGood ? lastGood : toFeed(reply)));
+      return { value: await reading, freshMs: FRESH_MS };
     },
   };
 }

@@ -1,6 +1,8 @@
+import pLimit from 'p-limit';
 import { pool, type Pool } from 'workerpool';
 
 import { feedWorkerCode } from '../startup/files';
+import { USUAL_MAX_BYTES } from '../upstream/transport';
 import { SECOND } from '../util/time';
 import type { Digest } from './feedWorker';
 
@@ -9,8 +11,8 @@ const MAX_PARSE_MS = 4 * SECOND;
 const MAX_HEAP_MB = 30;
 /** More room for new objects parses faster. A large feed needs the memory more. */
 const YOUNG_HEAP_MB = { usual: 12, large: 3 };
-/** Nearly every real feed is smaller. */
-const USUAL_MAX_BYTES = 512 * 1024;
+/** Two, so that one slow publisher holds up no other. */
+const LARGE_FEEDS_IN_MEMORY = 2;
 
 const REHEARSAL_ITEM = `<item><title>A <![CDATA[<b>title</b>]]> &amp; more</title>
   <link>/story</link><pubDate>Mon, 06 Jul 2026 08:00:00 GMT</pubDate></item>`;
@@ -29,7 +31,8 @@ const oneThread = (code: string, maxYoungGenerationSizeMb: number) =>
 /** Parses feeds off the server's thread. Large ones have a thread apart, so they delay no other. */
 export class FeedParsers {
   readonly #usual: Pool;
-  #lastLarge: Promise<unknown> = Promise.resolve();
+  readonly #inLargeThread = pLimit(1);
+  readonly #inMemory = pLimit(LARGE_FEEDS_IN_MEMORY);
 
   static async start() {
     return new FeedParsers(await feedWorkerCode());
@@ -51,12 +54,20 @@ export class FeedParsers {
     if (bytes.length <= USUAL_MAX_BYTES) return digestIn(this.#usual);
 
     // One at a time, each in a new thread: ending it is the one way to get its memory back.
-    const digest = this.#lastLarge.then(() => {
+    return this.#inLargeThread(() => {
       const own = oneThread(this.code, YOUNG_HEAP_MB.large);
       return digestIn(own, [bytes.buffer]).finally(() => own.terminate(true));
     });
-    this.#lastLarge = digest.catch(() => undefined);
-    return digest;
+  }
+
+  /** Resolves when there is room for one more large feed, which it keeps until `reading` ends. */
+  roomFor(reading: Promise<unknown>) {
+    return new Promise<void>((admit) => {
+      void this.#inMemory(() => {
+        admit();
+        return Promise.allSettled([reading]);
+      });
+    });
   }
 
   /** Starts the thread and compiles the parser before the first visitor has to wait. */

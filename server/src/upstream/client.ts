@@ -9,7 +9,7 @@ import { currentWaiters } from './callers';
 import { isForAdapter, Misconduct, type Call, type Reply, type Transport } from './transport';
 
 /** JSON is read on the server's own thread. Real replies are far smaller. */
-const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_JSON_MEGABYTES = 1;
 const CALL_MS = 6 * SECOND;
 /** Queueing included, a request is answered within this, and so within the app's 10 s. */
 export const REQUEST_MS = 9 * SECOND;
@@ -52,8 +52,7 @@ export class Upstream {
 
   /** Reads a JSON reply by `schema`, which describes the provider's own errors as well. */
   async json<Schema extends z.ZodType>(url: URL, schema: Schema, call?: Call) {
-    const { status, body } = await this.request(url, call);
-    if (body.length > MAX_JSON_BYTES) throw this.failure('sent more than 1 MB of JSON');
+    const { status, body } = await this.request(url, { ...call, maxMegabytes: MAX_JSON_MEGABYTES });
     try {
       return schema.parse(cleanTexts(JSON.parse(body.toString())));
     } catch {

@@ -5,15 +5,21 @@ import { EnvHttpProxyAgent, fetch, type Dispatcher, type Headers } from 'undici'
 import { isLoopback, isPrivateInTransit } from '../util/addresses';
 import { SECOND } from '../util/time';
 
-const MAX_BODY_BYTES = 5 * 1024 * 1024;
+const MEGABYTE = 1024 * 1024;
+/** Nearly every real reply is smaller. */
+export const USUAL_MAX_BYTES = MEGABYTE / 2;
 const MAX_REDIRECTS = 5;
 
 export interface Call {
   headers?: Record<string, string>;
   /** Sent as JSON in a POST. */
   body?: object;
+  /** The most that is read of the reply, once decompressed. Five unless given. */
+  maxMegabytes?: number;
   /** Runs once there is a connection, as the request is written. */
   onSent?(): void;
+  /** Runs when the body passes the usual size. The rest of it is read once this has resolved. */
+  onLarge?(): Promise<void>;
 }
 
 export interface Reply {
@@ -74,12 +80,13 @@ function authorizationIn(address: URL) {
   return auth ? { authorization: `Basic ${Buffer.from(auth).toString('base64')}` } : undefined;
 }
 
-async function readAtMost(body: AsyncIterable<Uint8Array>) {
+async function readAtMost(body: AsyncIterable<Uint8Array>, { maxMegabytes = 5, onLarge }: Call) {
   const chunks: Uint8Array[] = [];
   let size = 0;
   for await (const chunk of body) {
+    if (size <= USUAL_MAX_BYTES && size + chunk.length > USUAL_MAX_BYTES) await onLarge?.();
     size += chunk.length;
-    if (size > MAX_BODY_BYTES) throw new Misconduct('sent more than 5 MB');
+    if (size > maxMegabytes * MEGABYTE) throw new Misconduct(`sent more than ${maxMegabytes} MB`);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
@@ -118,7 +125,9 @@ export class Transport {
     ).catch((error: Error) => {
       throw error.cause ?? error;
     });
-    if (body && isForAdapter(status)) return { status, headers, url, body: await readAtMost(body) };
+    if (body && isForAdapter(status)) {
+      return { status, headers, url, body: await readAtMost(body, call) };
+    }
     await body?.cancel();
     return { status, headers, url, body: Buffer.alloc(0) };
   }
