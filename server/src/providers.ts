@@ -5,22 +5,31 @@ import { tomTomAddresses } from './places/tomTomAddresses';
 import { yahoo } from './quotes/yahoo';
 import { tomTomRoutes } from './route/tomTomRoutes';
 import { valhalla } from './route/valhalla';
-import type { Settings } from './startup/settings';
+import { timesDefault, type Settings } from './startup/settings';
 import { Allowance } from './upstream/allowance';
 import { Upstream } from './upstream/client';
+import { Quota } from './upstream/quota';
 import { Transport } from './upstream/transport';
 import { MINUTE, SECOND } from './util/time';
 import { openMeteo } from './weather/openMeteo';
 
 /** A rate above the default means a paid plan or one's own server, which takes more at once too. */
-const perMinute = (calls: number, usuallyAtOnce: number) =>
+const perMinute = (calls: number, usuallyAtOnce: number, quota?: Quota) =>
   new Allowance({
     calls,
     perMs: MINUTE,
-    atOnce: Math.floor(usuallyAtOnce * Math.max(1, calls / 600)),
+    atOnce: Math.floor(usuallyAtOnce * timesDefault(calls)),
+    quota,
   });
 
 const perSecond = (calls: number) => new Allowance({ calls, perMs: SECOND });
+
+/** The free tier's hour and day. A client that never stops gets under half of the day. */
+function openMeteoQuota(settings: Settings) {
+  if (settings.OPEN_METEO_KEY || timesDefault(settings.OPEN_METEO_CALLS_PER_MINUTE) > 1) return;
+  const perClientHour = 200 * timesDefault(settings.RATE_LIMIT_PER_MINUTE);
+  return new Quota({ perHour: 5000, perDay: 10_000, perClientHour });
+}
 
 /** Picks the adapter of each role. A role with no address has none. */
 export async function chooseProviders(
@@ -36,7 +45,11 @@ export async function chooseProviders(
   const { OPEN_METEO_KEY: openMeteoKey, TOMTOM_KEY: tomTomKey = '' } = settings;
   const tomTomOrigin = tomTomKey && settings.TOMTOM_URL;
   // Its free tier refuses an address that has more than a few calls waiting.
-  const openMeteoAllowance = perMinute(settings.OPEN_METEO_CALLS_PER_MINUTE, 4);
+  const openMeteoAllowance = perMinute(
+    settings.OPEN_METEO_CALLS_PER_MINUTE,
+    4,
+    openMeteoQuota(settings),
+  );
   const yahooClient = (name: string) =>
     upstream(name, perMinute(settings.YAHOO_CALLS_PER_MINUTE, 40));
   // TomTom also says 403 when an allowance is used up.

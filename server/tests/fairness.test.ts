@@ -2,54 +2,12 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { buildApp } from '../src/app';
-import { demoChart } from '../src/demo/markets';
-import { chooseProviders } from '../src/providers';
-import { readSettings } from '../src/startup/settings';
 import { Allowance } from '../src/upstream/allowance';
 import { MINUTE, SECOND } from '../src/util/time';
 import * as crowd from '../support/crowd';
 import { SEEDED } from './harness';
+import { sleep, startMorning } from './morning';
 import { virtualTime } from './virtualTime';
-
-const ORIGIN = 'http://127.0.0.1:9';
-const sleep = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
-
-function replyTo(url) {
-  if (url.pathname === '/route') return { body: { trip: { summary: { time: 600 } } } };
-  return url.pathname.startsWith('/v8/')
-    ? demoChart(url, true)
-    : { status: 400, body: { reason: 'No data is available for this location' } };
-}
-
-/** The whole server on default limits, before providers that take 300 ms of virtual time. */
-async function startMorning(t, answer = () => sleep(300), connectMs = () => 0) {
-  t.mock.method(console, 'error', () => undefined);
-  const meter = new crowd.Meter();
-  const transport = {
-    async send(url, { onSent }) {
-      const ms = connectMs();
-      if (ms) await sleep(ms);
-      onSent();
-      await answer(url).finally(meter.begin());
-      const { status = 200, body } = replyTo(url);
-      return { status, headers: new Headers(), body: Buffer.from(JSON.stringify(body)) };
-    },
-    close: () => undefined,
-  };
-  const settings = readSettings({
-    OPEN_METEO_URL: ORIGIN,
-    VALHALLA_URL: ORIGIN,
-    YAHOO_URL: ORIGIN,
-  });
-  const providers = await chooseProviders(settings, transport);
-  const app = await (await buildApp(settings, providers, { webRoot: '/nowhere' })).ready();
-  async function ask(person, url) {
-    const reply = await app.inject({ url, remoteAddress: crowd.addressOf(person) });
-    return { status: reply.statusCode, retryAfter: reply.headers['retry-after'], text: reply.body };
-  }
-  return { ask, meter, run: virtualTime(t) };
-}
 
 test('five people in one house all get their route, a second apart', async (t) => {
   const { ask, meter, run } = await startMorning(t);
@@ -59,7 +17,7 @@ test('five people in one house all get their route, a second apart', async (t) =
 
 test('a call that was slow to connect is still a second before the next', async (t) => {
   const handshakes = [400];
-  const { ask, meter, run } = await startMorning(t, undefined, () => handshakes.pop());
+  const { ask, meter, run } = await startMorning(t, { connectMs: () => handshakes.pop() });
   assert.equal((await run(crowd.household(ask))).served, 5);
   assert.equal(meter.mostWithin(SECOND), 1);
 });
@@ -141,7 +99,7 @@ test('what a greedy client was refused is not refused to another', async (t) => 
 });
 
 test('a transport that never answers and ignores its signal holds nobody past 9 s', async (t) => {
-  const { ask, run } = await startMorning(t, () => new Promise(() => undefined));
+  const { ask, run } = await startMorning(t, { answer: () => new Promise(() => undefined) });
   const askedAt = performance.now();
   const house = Array.from({ length: 7 }, (_, member) => ask(1, crowd.routeOf(member)));
   const statuses = (await run(Promise.all(house))).map(({ status }) => status);

@@ -7,6 +7,7 @@ import * as z from 'zod';
 import { clientOf } from '../http/admission';
 import { problems, type Api } from '../http/api';
 import { rateLimit } from '../http/rateLimit';
+import { timesDefault } from '../startup/settings';
 import { Problem } from '../util/problem';
 import { HOUR } from '../util/time';
 import { devicesInMemory, devicesInRedis } from './devices';
@@ -17,7 +18,7 @@ const NEW_DEVICES_PER_HOUR = 30;
 export function pushRoutes(api: Api, requestsPerMinute: number, redis: Redis | undefined) {
   const devices = redis ? devicesInRedis(redis) : devicesInMemory();
   // An operator who raises the request limit has many people behind one address.
-  const count = Math.floor(NEW_DEVICES_PER_HOUR * Math.max(1, requestsPerMinute / 600));
+  const count = Math.floor(NEW_DEVICES_PER_HOUR * timesDefault(requestsPerMinute));
   const refusal = `More than ${count} new devices in an hour. Try again later.`;
   const countRegistration = rateLimit({ name: 'devices', count, perMs: HOUR, refusal }, redis);
   const onDevice = { params: deviceParams, response: { 204: z.undefined(), ...problems } };

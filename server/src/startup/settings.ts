@@ -14,6 +14,11 @@ export type Environment = Record<string, string | undefined>;
 /** Something that the operator can put right. It names the setting and never its value. */
 export class StartError extends Error {}
 
+const DEFAULT_PER_MINUTE = 600;
+
+/** Limits that have no setting of their own grow by this much when a rate is raised. */
+export const timesDefault = (perMinute: number) => Math.max(1, perMinute / DEFAULT_PER_MINUTE);
+
 const text = z.string().optional();
 
 const count = (fallback: number, min = 1, max = Number.MAX_SAFE_INTEGER) =>
@@ -69,12 +74,12 @@ const schema = z.object({
   TOMTOM_KEY: text,
   VALHALLA_URL: origin,
   NEWS_SOURCES_FILE: text,
-  RATE_LIMIT_PER_MINUTE: count(600),
+  RATE_LIMIT_PER_MINUTE: count(DEFAULT_PER_MINUTE),
   REDIS_URL: z
     .url({ protocol: /^rediss?$/, error: 'must be a redis:// or rediss:// URL' })
     .optional(),
-  OPEN_METEO_CALLS_PER_MINUTE: count(600),
-  YAHOO_CALLS_PER_MINUTE: count(600),
+  OPEN_METEO_CALLS_PER_MINUTE: count(DEFAULT_PER_MINUTE),
+  YAHOO_CALLS_PER_MINUTE: count(DEFAULT_PER_MINUTE),
   TOMTOM_CALLS_PER_SECOND: count(5),
   VALHALLA_CALLS_PER_SECOND: count(1),
   HTTPS_PROXY: z

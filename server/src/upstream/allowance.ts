@@ -1,8 +1,9 @@
 import { MINUTE, SECOND } from '../util/time';
-import { Appointments } from './appointments';
+import { Appointments, MAX_RETRY_AFTER_MS } from './appointments';
 import { CallLog } from './callLog';
 import { stillWaiting, type Waiters } from './callers';
 import { Pause } from './pause';
+import type { Quota } from './quota';
 
 export interface Limits {
   calls: number;
@@ -10,6 +11,8 @@ export interface Limits {
   perMs: number;
   /** The most calls in flight together. */
   atOnce?: number;
+  /** Its limits over longer times. */
+  quota?: Quota;
 }
 
 /** Leaves a call 2 s of the 9 s in which its request is answered. */
@@ -60,12 +63,14 @@ export class Allowance {
     const plannedStarts: number[] = [];
     let wakeAt = Infinity;
 
-    for (const { ticket, client, arrivedAt, held } of this.#line()) {
+    for (const { ticket, client, arrivedAt, held, spentMs } of this.#line()) {
       const { rateAt, startAt } = this.#nextStart(plannedStarts, now);
       const lastChance = arrivedAt + MAX_WAIT_MS;
       const isGreedy = this.#isPastShare(held, plannedStarts.length);
       if (this.pause.leftMs) {
         this.#settle(ticket, { retryAfterMs: this.pause.leftMs });
+      } else if (spentMs) {
+        this.#settle(ticket, { retryAfterMs: Math.min(spentMs, MAX_RETRY_AFTER_MS) });
       } else if (startAt <= now && !isGreedy) {
         this.#settle(ticket, { ...this.#start(client, now), arrivedAt });
       } else if (startAt > lastChance || isGreedy) {
@@ -89,13 +94,14 @@ export class Allowance {
     const placeOf = ({ client, arrivedAt }: { client: string; arrivedAt: number }) => {
       const { calls, lastTurn } = this.#log.of(client);
       const round = queued.get(client) ?? 0;
-      return { client, arrivedAt, round, lastTurn, held: calls + round };
+      const spentMs = this.limits.quota?.waitMs(client) ?? 0;
+      return { client, arrivedAt, round, lastTurn, spentMs, held: calls + round };
     };
     const line = [...this.#tickets].flatMap((ticket) => {
       // Work that several clients wait for counts against the one who has had least.
       const [place] = stillWaiting(ticket.waiters)
         .map(placeOf)
-        .sort((a, b) => a.held - b.held);
+        .sort((a, b) => a.spentMs - b.spentMs || a.held - b.held);
       if (place) queued.set(place.client, place.round + 1);
       else this.#settle(ticket, { retryAfterMs: 0 });
       return place ? { ticket, ...place } : [];
@@ -126,6 +132,7 @@ export class Allowance {
 
   #start(client: string, startedAt: number) {
     const call = this.#log.add(client, startedAt);
+    this.limits.quota?.count(client);
     this.#inFlight += 1;
     return {
       // A call that had to connect first would otherwise arrive close to the one after it.
