@@ -59,13 +59,16 @@ export const mouseOn = ({ mouse, keyboard }: Page): Pointer => ({
   cancel: () => keyboard.press('Escape').then(() => mouse.up()),
 });
 
-/** Runs in the page. One animation may start another a frame or two after its end. */
+/**
+ * Runs in the page, so it names no inner function: tsx would wrap that in a helper of its own.
+ * One animation may start another a frame or two after its end.
+ */
 async function animationsOver() {
-  const willEnd = ({ playState, effect }: Animation) =>
-    playState === 'running' && effect?.getComputedTiming().endTime !== Infinity;
   for (let stillFrames = 0; stillFrames < 3;) {
     await new Promise(requestAnimationFrame);
-    stillFrames = document.getAnimations().some(willEnd) ? 0 : stillFrames + 1;
+    const running = document.getAnimations().filter(({ playState }) => playState === 'running');
+    const willEnd = running.some(({ effect }) => effect?.getComputedTiming().endTime !== Infinity);
+    stillFrames = willEnd ? 0 : stillFrames + 1;
   }
 }
 
